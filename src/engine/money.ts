@@ -1,0 +1,23 @@
+import { Decimal } from 'decimal.js';
+
+/** A non-negative number in plain decimal notation, such as `"18.5"`. */
+export type DecimalString = string;
+
+export const ZERO = new Decimal(0);
+
+export function roundToCents(amount: Decimal): Decimal {
+  return amount.toDecimalPlaces(2, Decimal.ROUND_HALF_UP);
+}
+
+export function floorAtZero(amount: Decimal): Decimal {
+  return amount.isNegative() ? ZERO : amount;
+}
+
+export function sumAmounts(amounts: readonly Decimal.Value[]): Decimal {
+  return amounts.reduce<Decimal>((total, amount) => total.plus(amount), ZERO);
+}
+
+/** Returns `percent` percent of `amount`, rounded to cents. */
+export function calculatePercentage(amount: Decimal, percent: DecimalString): Decimal {
+  return roundToCents(amount.times(percent).dividedBy(100));
+}
