@@ -1,4 +1,3 @@
-import { describeInEachTimeZone } from '../../test/support/timeZones';
 import {
   addDays,
   countDaysBetween,
@@ -7,6 +6,7 @@ import {
   getWeekday,
   isIsoDate,
 } from './dates';
+import { describeInEachTimeZone } from '../../test/support/timeZones';
 
 describeInEachTimeZone(() => {
   test.each([

@@ -12,7 +12,8 @@ export const SUPPORTED_DATES: DateRange = { start: '1970-01-01', end: '2199-12-3
 export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-export const MS_PER_MINUTE = 60_000;
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 function toDayNumber(date: IsoDate): number {
@@ -85,4 +86,22 @@ export function isInRange(date: IsoDate, range: DateRange): boolean {
 export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
+}
+
+export function getWeekRange(date: IsoDate, weekStart: number): DateRange {
+  const start = getStartOfWeek(date, weekStart);
+  return { start, end: addDays(start, DAYS_PER_WEEK - 1) };
+}
+
+export function listDates({ start, end }: DateRange): IsoDate[] {
+  const dayCount = countDaysBetween(start, end) + 1;
+  return Array.from({ length: dayCount }, (_value, dayOffset) => addDays(start, dayOffset));
+}
+
+/** Returns the seven weekday indexes in display order. */
+export function listWeekdays(weekStart: number): number[] {
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_value, index) => (weekStart + index) % DAYS_PER_WEEK
+  );
 }

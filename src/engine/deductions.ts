@@ -1,22 +1,26 @@
 import type { Decimal } from 'decimal.js';
 
-import { calculatePercentage } from './money';
+import { calculatePercentage, sumAmounts } from './money';
 import type { JobTerms } from './records';
 import type { StatePayrollTax } from './tax/payrollTaxes';
 import type { Withholding } from './tax/withholding';
 import type { Wages } from './wages';
 
-export type DeductionType =
-  | 'socialSecurity'
-  | 'medicare'
-  | 'healthDeduction'
-  | 'preTax'
-  | 'retirementDeduction'
-  | 'federal'
-  | 'state'
-  | 'localTax'
-  | 'statePayrollTax'
-  | 'afterTaxDeduction';
+/** The order of a pay stub, which differs from the priority order of `listDueDeductions`. */
+export const DEDUCTION_DISPLAY_ORDER = [
+  'preTax',
+  'healthDeduction',
+  'retirementDeduction',
+  'federal',
+  'state',
+  'localTax',
+  'socialSecurity',
+  'medicare',
+  'statePayrollTax',
+  'afterTaxDeduction',
+] as const;
+
+export type DeductionType = (typeof DEDUCTION_DISPLAY_ORDER)[number];
 
 interface DueDeduction {
   type: DeductionType;
@@ -73,4 +77,9 @@ export function applyDeductions(
     return { ...deduction, amount };
   });
   return { lines, net };
+}
+
+/** Returns the total that the pay was too small to cover. */
+export function sumUncoveredAmounts(lines: readonly DeductionLine[]): Decimal {
+  return sumAmounts(lines.map(({ dueAmount, amount }) => dueAmount.minus(amount)));
 }

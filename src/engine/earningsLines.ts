@@ -1,5 +1,6 @@
 import type { Decimal } from 'decimal.js';
 
+import { sumBy } from './collections';
 import { isInRange, type DateRange, type IsoDate } from './dates';
 import type { AllocatedShift } from './overtime';
 import {
@@ -8,13 +9,21 @@ import {
   getOvertimeMultiplier,
   getShiftRate,
 } from './rates';
+import type { OvertimeRule } from './records';
 
-const EARNINGS_TYPES = ['regular', 'overtime', 'doubleTime', 'premium', 'paidLeave'] as const;
+export const EARNINGS_TYPES = [
+  'regular',
+  'overtime',
+  'doubleTime',
+  'premium',
+  'paidLeave',
+] as const;
 
 export type EarningsType = (typeof EARNINGS_TYPES)[number];
 
-/** The operands of `rate = shiftRate + regularRate × (multiplier − 1)`. */
+/** The rule in force, and the operands of `rate = shiftRate + regularRate × (multiplier − 1)`. */
 export interface OvertimeRateDetail {
+  otRule: OvertimeRule;
   shiftRate: Decimal;
   regularRate: Decimal;
   multiplier: Decimal;
@@ -48,7 +57,7 @@ function createOvertimeSegment(
   const shiftRate = getShiftRate(allocated);
   const multiplier = getOvertimeMultiplier(allocated.terms, type);
   const rate = shiftRate.plus(regularRate.times(multiplier.minus(1)));
-  const rateDetail = { shiftRate, regularRate, multiplier };
+  const rateDetail = { otRule: allocated.terms.otRule, shiftRate, regularRate, multiplier };
   return { date: allocated.shift.date, type, rate, minutes, rateDetail };
 }
 
@@ -83,7 +92,7 @@ export function listSegments(
 }
 
 export function sumMinutes(items: readonly { minutes: number }[]): number {
-  return items.reduce((total, item) => total + item.minutes, 0);
+  return sumBy(items, (item) => item.minutes);
 }
 
 function createLine(segments: EarningsSegment[]): EarningsLine {

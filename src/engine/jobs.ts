@@ -11,3 +11,7 @@ export function getVersionedTerms(job: Job): Versioned<JobTerms> {
   const { id, name, color, archived, createdAt, updatedAt, ...versionedTerms } = job;
   return versionedTerms;
 }
+
+export function isTippedOnDate(job: Job, date: IsoDate): boolean {
+  return getJobTerms(job, date).tippedMinimumWage !== null;
+}

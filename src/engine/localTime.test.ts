@@ -1,5 +1,5 @@
-import { describeInEachTimeZone } from '../../test/support/timeZones';
 import { calculateElapsedMinutes, getLocalDate } from './localTime';
+import { describeInEachTimeZone } from '../../test/support/timeZones';
 
 describeInEachTimeZone(() => {
   test.each([

@@ -21,3 +21,7 @@ export function sumAmounts(amounts: readonly Decimal.Value[]): Decimal {
 export function calculatePercentage(amount: Decimal, percent: DecimalString): Decimal {
   return roundToCents(amount.times(percent).dividedBy(100));
 }
+
+export function isNonzero(amount: DecimalString): boolean {
+  return Number(amount) !== 0;
+}

@@ -25,9 +25,12 @@ export interface PayCalculatorInput {
   weekStart: number;
 }
 
-export interface CalculationOptions {
+interface CalculationOptions {
   includesPlanned: boolean;
 }
+
+export const WORKED_ONLY: CalculationOptions = { includesPlanned: false };
+export const WITH_PLANNED: CalculationOptions = { includesPlanned: true };
 
 /** Calculates one job's periods on demand and caches them, so cost is independent of history. */
 export interface PayCalculator extends PayCalculatorInput {
@@ -83,7 +86,7 @@ export function createPayCalculator(input: PayCalculatorInput): PayCalculator {
   const getEarnings = memoizeByRangeAndOptions((range: DateRange, includesPlanned): Earnings => {
     const shifts = getShifts(expandToWorkweeks(job, range, weekStart));
     if (includesPlanned && !shifts.some(isPlanned)) {
-      return getEarnings(range, { includesPlanned: false });
+      return getEarnings(range, WORKED_ONLY);
     }
     const workweekShifts = includesPlanned ? shifts : shifts.filter(isWorked);
     return calculateEarnings({ job, range, workweekShifts, weekStart });
@@ -97,20 +100,27 @@ export function createPayCalculator(input: PayCalculatorInput): PayCalculator {
     const periods = listPeriodsOfTaxYear(getYear(dates.payday));
     const previous = periods.findLast(({ start }) => start < dates.start);
     if (!previous) return ZERO;
-    const { gross } = getEarnings(previous, { includesPlanned: false });
+    const { gross } = getEarnings(previous, WORKED_ONLY);
     const previousWages = calculateFicaWages(gross, getJobTerms(job, previous.end));
     return getYearToDateWages(previous).plus(previousWages);
   });
 
-  const getPayPeriod = memoizeByRangeAndOptions((dates: PeriodDates, includesPlanned) =>
-    calculatePayPeriod({
-      job,
-      taxProfile,
-      dates,
-      earnings: getEarnings(dates, { includesPlanned }),
-      yearToDateWages: getYearToDateWages(dates),
-      includesPlanned,
-    })
+  const getPayPeriod = memoizeByRangeAndOptions(
+    (dates: PeriodDates, includesPlanned): PayPeriod => {
+      const earnings = getEarnings(dates, { includesPlanned });
+      if (includesPlanned && earnings === getEarnings(dates, WORKED_ONLY)) {
+        return { ...getPayPeriod(dates, WORKED_ONLY), includesPlanned };
+      }
+      const yearToDateWages = getYearToDateWages(dates);
+      return calculatePayPeriod({
+        job,
+        taxProfile,
+        dates,
+        earnings,
+        yearToDateWages,
+        includesPlanned,
+      });
+    }
   );
 
   return { ...input, listPeriodDates, getShifts, getEarnings, getYearToDateWages, getPayPeriod };

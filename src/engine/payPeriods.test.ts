@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { calculatePayPeriods } from './payPeriods';
 import paycheckExamples from '../../test/fixtures/paychecks.json';
 import { payInputArbitrary } from '../../test/support/arbitraries';
 import { createJanuaryShifts } from '../../test/support/factories';
 import { calculatePeriods, convertToCents, sumNumbers } from '../../test/support/payCalculation';
-import { calculatePayPeriods } from './payPeriods';
 
 const DEDUCTION_FIELDS = [
   'socialSecurity',

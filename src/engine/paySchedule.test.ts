@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { addDays } from './dates';
+import { getPeriodDates } from './paySchedule';
 import { dateArbitrary, jobArbitrary } from '../../test/support/arbitraries';
 import { createJob } from '../../test/support/factories';
 import { describeInEachTimeZone } from '../../test/support/timeZones';
-import { addDays } from './dates';
-import { getPeriodDates } from './paySchedule';
 
 describeInEachTimeZone(() => {
   test.each([

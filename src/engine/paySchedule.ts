@@ -73,3 +73,7 @@ export function getPeriodDates(job: Versioned<PaySchedule>, date: IsoDate): Peri
   const { paydayOffsetDays } = getTermsOnDate<PaySchedule>(job, end);
   return { start, end, payday: addDays(end, paydayOffsetDays) };
 }
+
+export function usesAnchorDate(payFrequency: PayFrequency): boolean {
+  return payFrequency === 'weekly' || payFrequency === 'biweekly';
+}

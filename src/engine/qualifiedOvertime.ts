@@ -1,5 +1,6 @@
 import type { Decimal } from 'decimal.js';
 
+import { sumBy } from './collections';
 import { isInRange, type DateRange } from './dates';
 import { ZERO } from './money';
 import { countMinutesOverThreshold, WEEKLY_THRESHOLD_HOURS, type AllocatedShift } from './overtime';
@@ -21,10 +22,7 @@ export function calculateQualifiedOvertime(
   workweek: readonly AllocatedShift[],
   range: DateRange
 ): Decimal {
-  let remainingPremiumMinutes = workweek.reduce(
-    (total, allocated) => total + countPremiumMinutes(allocated),
-    0
-  );
+  let remainingPremiumMinutes = sumBy(workweek, countPremiumMinutes);
   let weekMinutes = 0;
   let minutesInRange = 0;
   for (const { shift } of workweek) {

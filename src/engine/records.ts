@@ -103,3 +103,17 @@ export interface PayStub {
   gross: DecimalString | null;
   paidMinutes: number | null;
 }
+
+/** The shift that is running on the time clock. */
+export interface ActiveShift {
+  /** Becomes the shift's ID, so an interrupted clock-out cannot log it twice. */
+  id: string;
+  jobId: string;
+  /** `date` and `startMinute` are local values, fixed at clock-in. */
+  date: IsoDate;
+  startMinute: number;
+  startedAt: number;
+  /** Null unless a break is running. */
+  breakStartedAt: number | null;
+  completedBreakMs: number;
+}

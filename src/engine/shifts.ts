@@ -1,4 +1,5 @@
-import { compareStrings, type DateRange } from './dates';
+import { sumBy } from './collections';
+import { compareStrings, MINUTES_PER_DAY, type DateRange } from './dates';
 import { DEFAULT_SHIFT_PAY } from './defaults';
 import type { Shift, ShiftPay } from './records';
 
@@ -14,12 +15,19 @@ export function getShiftPay(shift: Partial<ShiftPay>): ShiftPay {
   };
 }
 
-export function getPaidMinutes(shift: Pick<Shift, 'durationMinutes' | 'breakMinutes'>): number {
+type ShiftLength = Pick<Shift, 'durationMinutes' | 'breakMinutes'>;
+
+export function getPaidMinutes(shift: ShiftLength): number {
   return shift.durationMinutes - shift.breakMinutes;
 }
 
+export function hasValidPaidMinutes(shift: ShiftLength): boolean {
+  const paidMinutes = getPaidMinutes(shift);
+  return paidMinutes > 0 && paidMinutes <= MINUTES_PER_DAY;
+}
+
 export function sumPaidMinutes(shifts: readonly Shift[]): number {
-  return shifts.reduce((total, shift) => total + getPaidMinutes(shift), 0);
+  return sumBy(shifts, getPaidMinutes);
 }
 
 export function isWorked(shift: Shift): boolean {

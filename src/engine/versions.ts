@@ -37,6 +37,10 @@ export function listVersions<Terms>(record: Versioned<Terms>): Version<Terms>[] 
   }));
 }
 
+export function findVersionIndex(versions: readonly Version<unknown>[], date: IsoDate): number {
+  return versions.findLastIndex(({ startDate }) => startDate === null || startDate <= date);
+}
+
 /** The inverse of `listVersions`. Consecutive versions with identical terms are merged. */
 function joinVersions<Terms extends object>(versions: readonly Version<Terms>[]): Versioned<Terms> {
   const previousVersions: PreviousVersion<Terms>[] = [];
@@ -63,9 +67,7 @@ export function applyDatedChange<Terms extends object>(
   const versions = listVersions<Terms>(record);
   if (effectiveDate === null) return joinVersions(versions.map(applyChanges));
 
-  const indexInForce = versions.findLastIndex(
-    ({ startDate }) => startDate === null || startDate <= effectiveDate
-  );
+  const indexInForce = findVersionIndex(versions, effectiveDate);
   const unchangedVersions = versions
     .slice(0, indexInForce + 1)
     .filter(({ startDate }) => startDate !== effectiveDate);

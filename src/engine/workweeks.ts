@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK, getStartOfWeek, type DateRange, type IsoDate } from './dates';
+import { getWeekRange, type DateRange, type IsoDate } from './dates';
 import { getJobTerms } from './jobs';
 import type { Job, Shift } from './records';
 
@@ -11,8 +11,7 @@ function getFirstWeekday(job: Job, date: IsoDate, weekStart: number): number {
 }
 
 export function getWorkweekRange(job: Job, date: IsoDate, weekStart: number): DateRange {
-  const start = getStartOfWeek(date, getFirstWeekday(job, date, weekStart));
-  return { start, end: addDays(start, DAYS_PER_WEEK - 1) };
+  return getWeekRange(date, getFirstWeekday(job, date, weekStart));
 }
 
 /** Extends `range` to whole workweeks, which hold every shift that can affect its overtime. */

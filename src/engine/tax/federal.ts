@@ -64,3 +64,15 @@ export function calculateFederalWithholding(input: FederalInput): FederalWithhol
     amount: jobTerms.w4Exempt ? ZERO : periodTax.plus(extraWithholding),
   };
 }
+
+/** Form W-4, Step 3. */
+export function calculateDependentCredit(
+  taxTable: TaxTable,
+  childCount: number,
+  otherDependentCount: number
+): Decimal {
+  const { childCredit, otherDependentCredit } = taxTable.federal;
+  return Decimal.mul(childCredit, childCount).plus(
+    Decimal.mul(otherDependentCredit, otherDependentCount)
+  );
+}

@@ -1,8 +1,8 @@
 import { Decimal } from 'decimal.js';
 
-import agencyExamples from '../../../test/fixtures/state-withholding.json';
 import { applyStateFormula } from './stateFormula';
 import { getStateEdition, getTaxTable } from './taxTables';
+import agencyExamples from '../../../test/fixtures/state-withholding.json';
 
 test.each(agencyExamples)('$stateCode withholds $expected from $wages on $payday', (example) => {
   const stateTable = getTaxTable(Number(example.payday.slice(0, 4))).states[example.stateCode];

@@ -27,3 +27,7 @@ export function getStateSchedule(
     edition.workingSpouseUsesSingle && filingStatus === 'marriedFilingJointly' && spouseWorks;
   return edition.schedules[usesSingleSchedule ? 'single' : filingStatus];
 }
+
+export function getStateName(stateCode: string): string {
+  return TAX_TABLES[0].states[stateCode].name;
+}

@@ -1,5 +1,5 @@
-import { calculatePaycheck, calculatePeriods } from '../../../test/support/payCalculation';
 import { STATE_CODES } from './taxTables';
+import { calculatePaycheck, calculatePeriods } from '../../../test/support/payCalculation';
 
 describe('federal withholding on $1,000 a week in 2027', () => {
   // Blank W-4: (1,280 + 12% × (52,000 − 16,600 − 12,800)) ÷ 52 = 76.77.
