@@ -1,0 +1,73 @@
+import { format } from 'date-fns/format';
+
+import {
+  countDaysBetween,
+  getDayOfMonth,
+  getMonth,
+  getYear,
+  MINUTES_PER_HOUR,
+  type DateRange,
+  type IsoDate,
+} from '../engine/dates';
+import { createLocalInstant } from '../engine/localTime';
+import type { PeriodDates } from '../engine/paySchedule';
+
+const DATE_PATTERNS = {
+  monthDay: 'MMM d',
+  weekdayMonthDay: 'EEE, MMM d',
+  longWeekdayMonthDay: 'EEEE, MMM d',
+  long: 'EEEE, MMMM d',
+  monthDayYear: 'MMM d, yyyy',
+  weekday: 'EEE',
+  shortMonth: 'MMM',
+  shortMonthYear: 'MMM yyyy',
+  month: 'MMMM',
+  monthYear: 'MMMM yyyy',
+};
+
+/** With `today`, appends the year to a date in another year. */
+export function formatDate(
+  date: IsoDate,
+  style: keyof typeof DATE_PATTERNS,
+  today?: IsoDate
+): string {
+  const text = format(createLocalInstant(date), DATE_PATTERNS[style]);
+  return today && getYear(today) !== getYear(date) ? `${text}, ${getYear(date)}` : text;
+}
+
+/** With `today`, appends the year to a range that ends in another year. */
+export function formatDateRange({ start, end }: DateRange, today?: IsoDate): string {
+  if (start === end) return formatDate(end, 'monthDay', today);
+  const endText =
+    getMonth(start) === getMonth(end) ? getDayOfMonth(end) : formatDate(end, 'monthDay');
+  const yearSuffix = today && getYear(today) !== getYear(end) ? `, ${getYear(end)}` : '';
+  return `${formatDate(start, 'monthDay')} – ${endText}${yearSuffix}`;
+}
+
+const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
+
+export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
+  const dayName = RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
+  const dateText = formatDate(date, 'weekdayMonthDay', today);
+  return dayName ? `${dayName}, ${dateText}` : dateText;
+}
+
+/** `date` must not precede `today`. */
+export function formatDaysUntil(date: IsoDate, today: IsoDate): string {
+  const dayCount = countDaysBetween(today, date);
+  return RELATIVE_DAY_NAMES[dayCount]?.toLowerCase() ?? `in ${dayCount} days`;
+}
+
+export function formatTime(minuteOfDay: number): string {
+  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+  const minutes = String(minuteOfDay % MINUTES_PER_HOUR).padStart(2, '0');
+  return `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export function formatPeriodWithPayday(dates: PeriodDates): string {
+  return `${formatDateRange(dates)} · pays ${formatDate(dates.payday, 'monthDay')}`;
+}

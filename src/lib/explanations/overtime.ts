@@ -1,0 +1,51 @@
+import { EARNINGS_TYPE_LABELS } from '../../constants/labels';
+import type { EarningsLine, OvertimeRateDetail } from '../../engine/earningsLines';
+import type { OvertimeRule } from '../../engine/records';
+import { formatDate } from '../dateFormat';
+import { formatHours, formatRate } from '../numberFormat';
+import { createRow } from './rows';
+import type { Explanation, ExplanationRow } from './types';
+
+const RULE_SUMMARIES: Record<OvertimeRule, string> = {
+  none: 'This job is set to pay no overtime.',
+  weekly40: 'Hours past 40 in a workweek are overtime.',
+  daily8: 'Hours past 8 in a day are overtime.',
+  both: 'Hours past 8 in a day are overtime, and so are other hours past 40 in a workweek.',
+  california:
+    'Hours past 8 in a day or 40 in a workweek are overtime, and hours past 12 in a day are double time. A seventh day in a row in a workweek is overtime for 8 hours, then double time.',
+};
+
+export function explainOvertimeRule(otRule: OvertimeRule): Explanation {
+  return { summary: RULE_SUMMARIES[otRule], rows: [] };
+}
+
+export function formatLineDetail({ minutes, rate }: EarningsLine): string {
+  return `${formatHours(minutes)} × ${formatRate(rate)}`;
+}
+
+export function explainOvertimeLine(
+  line: EarningsLine,
+  rateDetail: OvertimeRateDetail
+): Explanation {
+  const { otRule, shiftRate, regularRate, multiplier } = rateDetail;
+  const label = EARNINGS_TYPE_LABELS[line.type];
+  const averageText = regularRate.equals(shiftRate)
+    ? ''
+    : ` The extra is based on ${formatRate(regularRate)}, your average rate that week. It counts differentials and bonuses, and for a tipped job at least the minimum wage.`;
+  const rows: ExplanationRow[] = [
+    ...line.segments.map(({ date, minutes }) => ({
+      label: formatDate(date, 'weekdayMonthDay'),
+      amount: formatHours(minutes),
+    })),
+    { label: `${label} hours`, amount: formatHours(line.minutes), emphasis: 'subtotal' },
+    { label: 'Your rate', amount: formatRate(shiftRate) },
+    {
+      label: 'Extra',
+      detail: `${multiplier.minus(1).toString()} × ${formatRate(regularRate)}`,
+      amount: `+${formatRate(line.rate.minus(shiftRate))}`,
+    },
+    { label: `${label} rate`, amount: formatRate(line.rate), emphasis: 'subtotal' },
+    { ...createRow(`${label} pay`, line.amount, formatLineDetail(line)), emphasis: 'total' },
+  ];
+  return { summary: RULE_SUMMARIES[otRule] + averageText, rows };
+}

@@ -1,0 +1,61 @@
+import { formatDate, formatDateRange } from './dateFormat';
+import { formatHours, formatMoney } from './numberFormat';
+import { summarizeStubCheck } from './stubCheckFormat';
+import type { Tone } from '../constants/theme';
+import { groupByKey } from '../engine/collections';
+import type { IsoDate } from '../engine/dates';
+import type { PayPeriod } from '../engine/paycheck';
+import type { PayStub } from '../engine/records';
+import { checkPayStubs } from '../engine/reports/payStubCheck';
+import { findPeriodStubs } from '../engine/reports/payStubMatching';
+import { estimatePeriod, type PeriodReference } from '../engine/reports/periodEstimates';
+
+interface HistorySection {
+  /** The payday month as `YYYY-MM`. */
+  key: string;
+  data: PeriodReference[];
+}
+
+interface HistoryRowText {
+  title: string;
+  subtitle: string;
+  amount: string;
+  caption: string;
+  captionTone?: Tone;
+  /** True for a period that has only planned shifts, whose figures then count them. */
+  includesPlanned: boolean;
+}
+
+export function groupByPaydayMonth(periods: readonly PeriodReference[]): HistorySection[] {
+  const periodsByMonth = groupByKey(periods, ({ dates }) => dates.payday.slice(0, 7));
+  return Array.from(periodsByMonth, ([key, data]) => ({ key, data }));
+}
+
+function describeProgress(
+  { start, end, payday, includesPlanned }: PayPeriod,
+  today: IsoDate
+): string {
+  if (includesPlanned) return payday < today ? 'Still planned' : 'Upcoming';
+  if (today < start) return 'Upcoming';
+  if (today <= end) return 'In progress';
+  return `${payday < today ? 'Paid' : 'Pays'} ${formatDate(payday, 'monthDay')}`;
+}
+
+export function describeHistoryPeriod(
+  reference: PeriodReference,
+  payStubs: readonly PayStub[],
+  today: IsoDate
+): HistoryRowText {
+  const { job, dates, worked, withPlanned, workedMinutes } = estimatePeriod(reference);
+  const period = workedMinutes > 0 ? worked : withPlanned;
+  const check = checkPayStubs(worked, findPeriodStubs(job, dates, payStubs));
+  const stubSummary = check && summarizeStubCheck(check);
+  return {
+    title: formatDateRange(dates),
+    subtitle: `${formatHours(period.earnings.paidMinutes)} · ${formatMoney(period.gross)}\u00A0gross`,
+    amount: formatMoney(period.net),
+    caption: stubSummary?.label ?? describeProgress(period, today),
+    captionTone: stubSummary?.tone,
+    includesPlanned: period.includesPlanned,
+  };
+}

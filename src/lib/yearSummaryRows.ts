@@ -1,0 +1,24 @@
+import { CASH_TIPS_RECEIVED_LABEL, getDeductionLabel } from './deductionLabels';
+import { DEDUCTION_COLORS } from '../constants/dataColors';
+import { createRow, createSubtotalRow, listSubtraction } from './explanations/rows';
+import { formatDeduction } from './numberFormat';
+import type { PayStubRow } from './payStubRows';
+import type { YearSummary } from '../engine/reports/yearSummary';
+
+export function listYearSummaryRows({
+  gross,
+  cashTips,
+  deductions,
+  net,
+}: YearSummary): PayStubRow[] {
+  return [
+    createSubtotalRow('Gross pay', gross),
+    ...listSubtraction(CASH_TIPS_RECEIVED_LABEL, cashTips),
+    ...deductions.map((deduction) => ({
+      label: getDeductionLabel(deduction),
+      amount: formatDeduction(deduction.amount),
+      dotColor: DEDUCTION_COLORS[deduction.type],
+    })),
+    { ...createRow('Net pay (estimate)', net), emphasis: 'total' },
+  ];
+}

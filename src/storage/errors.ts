@@ -1,0 +1,11 @@
+export class NewerVersionError extends Error {
+  constructor(source: string, version: number, supportedVersion: number) {
+    super(`${source} has version ${version}; the newest supported version is ${supportedVersion}`);
+  }
+}
+
+export class ValueTooLargeError extends Error {
+  constructor(source: string, byteCount: number, maxByteCount: number) {
+    super(`${source} is ${byteCount} bytes; the limit is ${maxByteCount} bytes`);
+  }
+}
