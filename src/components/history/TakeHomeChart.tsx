@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChartBar } from './ChartBar';
+import { getJobColorPair } from '../../constants/dataColors';
+import { getYear, type IsoDate } from '../../engine/dates';
+import type { MonthlyNet } from '../../engine/reports/monthTotals';
+import { useTheme } from '../../hooks/useTheme';
+import { formatDate } from '../../lib/dateFormat';
+import { formatMoney } from '../../lib/numberFormat';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Dot } from '../ui/Dot';
+import { Emphasis } from '../ui/Emphasis';
+import { IconButton } from '../ui/IconButton';
+import { layoutStyles } from '../ui/layoutStyles';
+
+interface TakeHomeChartProps {
+  /** Oldest first. */
+  months: readonly MonthlyNet[];
+  today: IsoDate;
+  hasEarlier: boolean;
+  hasLater: boolean;
+  onStep: (direction: -1 | 1) => void;
+}
+
+export function TakeHomeChart({
+  months,
+  today,
+  hasEarlier,
+  hasLater,
+  onStep,
+}: TakeHomeChartProps): ReactElement {
+  const { scheme } = useTheme();
+  const [selectedStart, setSelectedStart] = useState<IsoDate | null>(null);
+  const selected =
+    months.find(({ month }) => month.start === selectedStart) ??
+    months.findLast(({ month, total }) => month.start <= today && !total.isZero()) ??
+    months[months.length - 1];
+  const maxTotal = Math.max(1, ...months.map(({ total }) => total.toNumber()));
+  const monthStyle = getYear(selected.month.start) === getYear(today) ? 'month' : 'shortMonthYear';
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View accessible style={layoutStyles.fill}>
+          <AppText variant="secondary">
+            Estimated take-home in {formatDate(selected.month.start, monthStyle)}
+          </AppText>
+          <AppText variant="tabTitle">{formatMoney(selected.total)}</AppText>
+        </View>
+        {(hasEarlier || hasLater) && (
+          <>
+            <IconButton
+              icon="chevron-left"
+              label="Earlier months"
+              isDisabled={!hasEarlier}
+              onPress={() => onStep(-1)}
+            />
+            <IconButton
+              icon="chevron-right"
+              label="Later months"
+              isDisabled={!hasLater}
+              onPress={() => onStep(1)}
+            />
+          </>
+        )}
+      </View>
+      <View role="radiogroup" aria-label="Take-home by payday month" style={styles.bars}>
+        {months.map((monthlyNet) => (
+          <ChartBar
+            key={monthlyNet.month.start}
+            monthlyNet={monthlyNet}
+            maxTotal={maxTotal}
+            isSelected={monthlyNet === selected}
+            onPress={() => setSelectedStart(monthlyNet.month.start)}
+          />
+        ))}
+      </View>
+      {months.some(({ jobs }) => jobs.length > 1) && (
+        <View style={styles.legend}>
+          {selected.jobs.map(({ job, net }) => (
+            <View key={job.id} style={styles.legendItem}>
+              <Dot color={getJobColorPair(job.color, scheme).solid} />
+              <AppText variant="caption" style={layoutStyles.shrink}>
+                {job.name} <Emphasis>{formatMoney(net)}</Emphasis>
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  bars: { flexDirection: 'row', marginHorizontal: -8 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', minHeight: 16, columnGap: 12, rowGap: 4 },
+  legendItem: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 5 },
+});

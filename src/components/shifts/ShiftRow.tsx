@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SHIFT_STATUS_LABELS } from '../../constants/labels';
+import { CONSTRAINED_FONT_SCALE } from '../../constants/theme';
+import { getDayOfMonth } from '../../engine/dates';
+import type { Shift } from '../../engine/records';
+import { isWorked } from '../../engine/shifts';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { formatDate } from '../../lib/dateFormat';
+import { describeShift, formatCompactShiftTitle, formatShiftTitle } from '../../lib/shiftFormat';
+import { joinDetails } from '../../lib/text';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Touchable } from '../ui/Touchable';
+
+interface ShiftRowProps {
+  shift: Shift;
+  /** Precedes the details, for a list that mixes jobs or months. */
+  context?: string;
+  onPress: (shift: Shift) => void;
+}
+
+export function ShiftRow({ shift, context, onPress }: ShiftRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const details = joinDetails(context, describeShift(shift));
+  const status = SHIFT_STATUS_LABELS[shift.status];
+  const labelParts = [
+    formatDate(shift.date, 'weekdayMonthDay'),
+    formatShiftTitle(shift),
+    details,
+    status,
+    shift.note,
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(shift)}
+      style={layoutStyles.listRow}
+    >
+      <View style={styles.date}>
+        <AppText variant="title" weight="extrabold" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+          {getDayOfMonth(shift.date)}
+        </AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+          {formatDate(shift.date, 'weekday')}
+        </AppText>
+      </View>
+      <View style={layoutStyles.fill}>
+        <View style={layoutStyles.splitRow}>
+          <AppText weight="semibold" style={layoutStyles.shrink}>
+            {isNarrow ? formatCompactShiftTitle(shift) : formatShiftTitle(shift)}
+          </AppText>
+          <Badge label={status} tone={isWorked(shift) ? 'success' : 'warning'} />
+        </View>
+        {details !== '' && <AppText variant="caption">{details}</AppText>}
+        {shift.note !== '' && (
+          <AppText variant="caption" color="text" numberOfLines={2}>
+            {shift.note}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { minWidth: 34, alignItems: 'center' },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { GAP, type Tone } from '../../constants/theme';
+
+interface EmptyStateProps {
+  /** An icon name or an illustration. */
+  picture: IconName | ReactElement;
+  tone?: Tone;
+  title: string;
+  message: string;
+  /** The actions. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  picture,
+  tone,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <View style={styles.picture}>
+        {typeof picture === 'string' ? (
+          <IconCircle icon={picture} tone={tone} size={72} />
+        ) : (
+          picture
+        )}
+      </View>
+      <AppText role="heading" variant="heading" weight="bold" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 20 },
+  picture: { alignItems: 'center', marginBottom: 12 },
+  actions: { marginTop: 12, gap: GAP },
+});

@@ -1,0 +1,110 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { layoutStyles } from './layoutStyles';
+import { TextButton, type Action } from './TextButton';
+import { PAGE_MARGIN, RADII } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMountAnimation } from '../../hooks/useMountAnimation';
+import { createThemedStyles } from '../../hooks/useTheme';
+
+const TOAST_ICONS = {
+  success: 'check-circle',
+  info: 'information',
+  error: 'alert-circle',
+} as const;
+
+const ENTER_DURATION_MS = 160;
+const TIMEOUTS_MS = { plain: 4_000, withActions: 8_000, screenReader: 30_000 };
+
+/** Clears the tab bar and the footer of an editor. */
+const BOTTOM_OFFSET = 108;
+
+export interface ToastOptions {
+  message: string;
+  type?: keyof typeof TOAST_ICONS;
+  actions?: readonly Action[];
+}
+
+interface ToastProps extends ToastOptions {
+  /** Must be referentially stable; a new function restarts the timeout. */
+  onDismiss: () => void;
+}
+
+export function Toast({
+  message,
+  type = 'success',
+  actions = [],
+  onDismiss,
+}: ToastProps): ReactElement {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const opacity = useMountAnimation(ENTER_DURATION_MS);
+  const hasActions = actions.length > 0;
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timerPromise = AccessibilityInfo.isScreenReaderEnabled().then((isScreenReaderEnabled) => {
+      const actionTimeoutMs = isScreenReaderEnabled
+        ? TIMEOUTS_MS.screenReader
+        : TIMEOUTS_MS.withActions;
+      return setTimeout(onDismiss, hasActions ? actionTimeoutMs : TIMEOUTS_MS.plain);
+    });
+    return () => void timerPromise.then(clearTimeout);
+  }, [hasActions, onDismiss]);
+
+  function runAction(action: Action): void {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <Animated.View
+      role="status"
+      style={[styles.toast, !hasActions && styles.passive, { bottom, opacity }]}
+    >
+      <View style={[layoutStyles.row, styles.message]}>
+        <Icon name={TOAST_ICONS[type]} size={20} color="onInverseSurface" />
+        <AppText
+          variant="secondary"
+          weight="semibold"
+          color="onInverseSurface"
+          style={layoutStyles.fill}
+        >
+          {message}
+        </AppText>
+      </View>
+      {actions.map((action) => (
+        <TextButton
+          key={action.label}
+          label={action.label}
+          color="inversePrimary"
+          onPress={() => runAction(action)}
+        />
+      ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: PAGE_MARGIN,
+    right: PAGE_MARGIN,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 3,
+    borderRadius: RADII.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: `0 6px 18px ${colors.floatingShadow}`,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flexGrow: 1, flexBasis: 120, paddingVertical: 12 },
+}));

@@ -1,0 +1,42 @@
+import { useDialogs } from './useDialogs';
+import { useServices } from './useServices';
+import { isIsoDate, SUPPORTED_DATES, type DateRange, type IsoDate } from '../engine/dates';
+import { createLocalInstant, getLocalDate, getLocalMinuteOfDay } from '../engine/localTime';
+import type { DateTimePickerProps } from '../services/types';
+
+/** A date without a daylight saving transition, on which every clock time exists. */
+const TIME_PICKER_DATE = '2021-06-15';
+
+/** Both functions resolve to null when the user cancels. */
+interface Pickers {
+  pickDate(title: string, initialDate: IsoDate, range?: DateRange): Promise<IsoDate | null>;
+  pickTime(title: string, initialMinute: number): Promise<number | null>;
+}
+
+export function usePickers(): Pickers {
+  const { DateTimePicker } = useServices();
+  const { openDialog } = useDialogs();
+
+  function openPicker(props: Omit<DateTimePickerProps, 'onClose'>): Promise<Date | null> {
+    return openDialog<Date>((closeDialog) => <DateTimePicker {...props} onClose={closeDialog} />);
+  }
+
+  return {
+    async pickDate(title, initialDate, range = SUPPORTED_DATES) {
+      const value = await openPicker({
+        mode: 'date',
+        title,
+        initialValue: createLocalInstant(initialDate),
+        minimumDate: createLocalInstant(range.start),
+        maximumDate: createLocalInstant(range.end),
+      });
+      const date = value && getLocalDate(value.getTime());
+      return isIsoDate(date) ? date : null;
+    },
+    async pickTime(title, initialMinute) {
+      const initialValue = createLocalInstant(TIME_PICKER_DATE, initialMinute);
+      const value = await openPicker({ mode: 'time', title, initialValue });
+      return value && getLocalMinuteOfDay(value.getTime());
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { IsoDate } from '../engine/dates';
+import type { Shift } from '../engine/records';
+
+export type TabParamList = {
+  Home: undefined;
+  Jobs: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export interface ShiftEditorParams {
+  /** The values with which the form opens. Only `edit` and `addTips` refer to a stored shift. */
+  initialShift: Shift;
+  mode: 'create' | 'edit' | 'addTips' | 'clockOut';
+}
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  JobEditor: { jobId: string } | undefined;
+  ShiftEditor: ShiftEditorParams;
+  /** Opens the period that contains `date`. */
+  PeriodDetail: { jobId: string; date: IsoDate; includesPlanned: boolean };
+  Calendar: undefined;
+  PlannedReview: undefined;
+  YearSummary: { jobId: string | null };
+  TaxProfile: undefined;
+  TaxTables: undefined;
+  AppLock: undefined;
+  Backup: undefined;
+  Timesheet: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;

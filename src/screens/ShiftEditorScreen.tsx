@@ -1,0 +1,113 @@
+import { FormikProvider } from 'formik';
+import type { ReactElement } from 'react';
+
+import { FormTextField } from '../components/form/FormTextField';
+import { JobChips } from '../components/jobs/JobChips';
+import { BreakField } from '../components/shifts/BreakField';
+import { ShiftDateField } from '../components/shifts/ShiftDateField';
+import { ShiftImpactSummary } from '../components/shifts/ShiftImpactSummary';
+import { ShiftOptionRows } from '../components/shifts/ShiftOptionRows';
+import { ShiftTimeFields } from '../components/shifts/ShiftTimeFields';
+import { ShiftTipFields } from '../components/shifts/ShiftTipFields';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { IconButton } from '../components/ui/IconButton';
+import { Notice } from '../components/ui/Notice';
+import { createOptions } from '../components/ui/options';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
+import { SHIFT_STATUS_LABELS } from '../constants/labels';
+import { isTippedOnDate } from '../engine/jobs';
+import { calculateShiftImpact } from '../engine/logging/shiftImpact';
+import { getPaidMinutes, hasValidPaidMinutes } from '../engine/shifts';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useShiftEditor } from '../hooks/useShiftEditor';
+import { formatCount } from '../lib/numberFormat';
+import type { ScreenProps, ShiftEditorParams } from '../navigation/types';
+import { selectCalculator } from '../store/selectors/calculators';
+import { selectJobs, selectToday, selectWeekStart } from '../store/selectors/records';
+
+const TITLES: Record<ShiftEditorParams['mode'], string> = {
+  create: 'New shift',
+  edit: 'Edit shift',
+  addTips: 'Add tips',
+  clockOut: 'Clock out',
+};
+
+export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactElement {
+  const { mode, initialShift } = route.params;
+  const isStored = mode === 'edit' || mode === 'addTips';
+  const { formik, draft, countRepeatedShifts, changeJob, deleteShift } = useShiftEditor(
+    initialShift,
+    isStored
+  );
+  const { jobId, status, repeatRule } = formik.values;
+  const today = useAppSelector(selectToday);
+  const weekStart = useAppSelector(selectWeekStart);
+  const jobs = useAppSelector(selectJobs).filter(
+    (job) => !job.archived || job.id === initialShift.jobId
+  );
+  const calculator = useAppSelector((state) => selectCalculator(state, jobId));
+
+  const impact =
+    calculator && formik.isValid && hasValidPaidMinutes(draft)
+      ? calculateShiftImpact(calculator, draft)
+      : null;
+  const shiftCount = repeatRule ? countRepeatedShifts(repeatRule) : 1;
+  const deleteButton = isStored && (
+    <IconButton icon="trash-can-outline" color="error" label="Delete shift" onPress={deleteShift} />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader isEditor title={TITLES[mode]} action={deleteButton} />}
+      footer={
+        <>
+          <ShiftImpactSummary
+            paidMinutes={getPaidMinutes(draft)}
+            impact={impact}
+            shiftCount={shiftCount}
+          />
+          <Button
+            label={shiftCount > 1 ? `Save ${formatCount(shiftCount, 'shift')}` : 'Save shift'}
+            isDisabled={!formik.isValid || formik.isSubmitting || shiftCount === 0}
+            onPress={formik.submitForm}
+          />
+        </>
+      }
+    >
+      {mode === 'clockOut' && (
+        <Notice icon="clock-alert-outline" tone="warning">
+          The clock ran for more than 16 hours. Set the time you really finished.
+        </Notice>
+      )}
+      <JobChips jobs={jobs} selectedJobId={jobId} onSelect={changeJob} />
+      <SegmentedControl
+        label="Status"
+        options={createOptions(SHIFT_STATUS_LABELS)}
+        value={status}
+        onChange={(newStatus) => formik.setFieldValue('status', newStatus)}
+      />
+      <FormikProvider value={formik}>
+        <Card>
+          <ShiftDateField today={today} />
+          <ShiftTimeFields durationMinutes={draft.durationMinutes} />
+          <BreakField />
+          <ShiftTipFields
+            isTippedJob={calculator ? isTippedOnDate(calculator.job, draft.date) : false}
+            hasAutoFocus={mode === 'addTips'}
+          />
+          <FormTextField
+            name="note"
+            label="Note"
+            placeholder="Optional"
+            multiline
+            showsErrorImmediately
+          />
+        </Card>
+        <ShiftOptionRows weekStart={weekStart} countRepeatedShifts={countRepeatedShifts} />
+      </FormikProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { EmptyState } from '../components/ui/EmptyState';
+import { InfoRow } from '../components/ui/InfoRow';
+import { Notice } from '../components/ui/Notice';
+import { RangeStepper } from '../components/ui/RangeStepper';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { sumBy } from '../engine/collections';
+import { getYear, getYearRange } from '../engine/dates';
+import { listWorkedPaychecks } from '../engine/reports/periodEstimates';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useFileSave } from '../hooks/useFileSave';
+import { useJobFilter } from '../hooks/useJobFilter';
+import { listPaycheckRows, listShiftRows } from '../lib/csvExport';
+import { formatCount } from '../lib/numberFormat';
+import { selectFilteredCalculators } from '../store/selectors/calculators';
+import { selectToday } from '../store/selectors/records';
+import { saveCsvFile } from '../store/thunks/csvFiles';
+
+export function TimesheetScreen(): ReactElement {
+  const today = useAppSelector(selectToday);
+  const [year, setYear] = useState(getYear(today));
+  const { jobId, filterChips } = useJobFilter();
+  const calculators = useAppSelector((state) => selectFilteredCalculators(state, jobId));
+  const runFileSave = useFileSave();
+  const range = getYearRange(year);
+  const shiftCount = sumBy(calculators, (calculator) => calculator.getShifts(range).length);
+  const paycheckCount = listWorkedPaychecks(calculators, range).length;
+
+  function saveShiftsFile(): Promise<void> {
+    return runFileSave(
+      saveCsvFile(`timesheet-${year}`, listShiftRows(calculators, range)),
+      'Timesheet saved'
+    );
+  }
+
+  function savePaychecksFile(): Promise<void> {
+    return runFileSave(
+      saveCsvFile(`paychecks-${year}`, listPaycheckRows(calculators, range)),
+      'Paychecks saved'
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title="Save a timesheet" />}>
+      <RangeStepper
+        unit="year"
+        title={String(year)}
+        onStep={(direction) => setYear(year + direction)}
+      />
+      {filterChips}
+      {shiftCount + paycheckCount === 0 ? (
+        <EmptyState
+          picture="file-delimited-outline"
+          title={`No shifts in ${year}`}
+          message="Pick another year, or log a shift first."
+        />
+      ) : (
+        <>
+          <Card>
+            <InfoRow
+              icon="clock-outline"
+              title={formatCount(shiftCount, 'shift')}
+              description="A spreadsheet file (CSV) with each shift’s times, break, hours, rate and note."
+            />
+            <Button label="Save shifts" isDisabled={shiftCount === 0} onPress={saveShiftsFile} />
+          </Card>
+          <Card>
+            <InfoRow
+              icon="receipt-text-outline"
+              title={formatCount(paycheckCount, 'paycheck')}
+              description="A spreadsheet file (CSV) with each paycheck’s estimated gross, taxes and take-home."
+            />
+            <Button
+              variant="secondary"
+              label="Save paychecks"
+              isDisabled={paycheckCount === 0}
+              onPress={savePaychecksFile}
+            />
+          </Card>
+          <Notice>For one pay period, open it from History and tap “Save a timesheet”.</Notice>
+        </>
+      )}
+    </Screen>
+  );
+}

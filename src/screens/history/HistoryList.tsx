@@ -1,0 +1,94 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { HistoryRow } from '../../components/history/HistoryRow';
+import { TakeHomeChart } from '../../components/history/TakeHomeChart';
+import { ListCardSlice } from '../../components/ui/Card';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { TextButton } from '../../components/ui/TextButton';
+import { GAP } from '../../constants/theme';
+import type { PeriodReference } from '../../engine/reports/periodEstimates';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { formatDate } from '../../lib/dateFormat';
+import { groupByPaydayMonth } from '../../lib/historyRows';
+import { formatCount } from '../../lib/numberFormat';
+import { selectPayStubs, selectToday } from '../../store/selectors/records';
+import { selectChartPage } from '../../store/selectors/reports';
+
+/** Later future periods start collapsed, so that a year of planned shifts does not bury the present. */
+const INITIAL_FUTURE_PERIOD_COUNT = 3;
+
+interface HistoryListProps {
+  jobId: string | null;
+  /** Newest first. */
+  periods: readonly PeriodReference[];
+}
+
+export function HistoryList({ jobId, periods }: HistoryListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const contentStyle = useListContentStyle('tab');
+  const [chartPageIndex, setChartPageIndex] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const today = useAppSelector(selectToday);
+  const payStubs = useAppSelector(selectPayStubs);
+  const chartPage = useAppSelector((state) => selectChartPage(state, jobId, chartPageIndex));
+
+  const { sections, collapsedCount } = useMemo(() => {
+    const futurePeriods = periods.filter(({ dates }) => dates.start > today);
+    const collapsedPeriods = new Set(
+      isExpanded ? [] : futurePeriods.slice(0, -INITIAL_FUTURE_PERIOD_COUNT)
+    );
+    const visiblePeriods = periods.filter((period) => !collapsedPeriods.has(period));
+    return { sections: groupByPaydayMonth(visiblePeriods), collapsedCount: collapsedPeriods.size };
+  }, [periods, today, isExpanded]);
+
+  function openPeriod({ calculator, dates }: PeriodReference, includesPlanned: boolean): void {
+    navigation.navigate('PeriodDetail', {
+      jobId: calculator.job.id,
+      date: dates.start,
+      includesPlanned,
+    });
+  }
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={({ calculator, dates }) => `${calculator.job.id}/${dates.start}`}
+      contentContainerStyle={contentStyle}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={14}
+      windowSize={7}
+      ListHeaderComponent={
+        <>
+          <TakeHomeChart
+            {...chartPage}
+            today={today}
+            onStep={(direction) => setChartPageIndex(chartPageIndex - direction)}
+          />
+          {collapsedCount > 0 && (
+            <TextButton
+              label={`Show ${formatCount(collapsedCount, 'later upcoming period')}`}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </>
+      }
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <SectionLabel>{`${formatDate(section.data[0].dates.payday, 'monthYear')} · estimate`}</SectionLabel>
+        </View>
+      )}
+      renderItem={({ item, index, section }) => (
+        <ListCardSlice index={index} rowCount={section.data.length}>
+          <HistoryRow period={item} payStubs={payStubs} today={today} onOpen={openPeriod} />
+        </ListCardSlice>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingVertical: GAP },
+});

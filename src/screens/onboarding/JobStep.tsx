@@ -1,0 +1,60 @@
+import { FormikProvider } from 'formik';
+import type { ReactElement } from 'react';
+
+import { DISCARD_CONFIRMATION } from '../../components/form/discardConfirmation';
+import { JobFields } from '../../components/jobs/JobFields';
+import { OnboardingHeader } from '../../components/onboarding/OnboardingHeader';
+import { Button } from '../../components/ui/Button';
+import { Introduction } from '../../components/ui/Introduction';
+import { Screen } from '../../components/ui/Screen';
+import { JOB_FORM } from '../../forms/jobForm';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
+import { useBlankJob } from '../../hooks/useBlankJob';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useModelForm } from '../../hooks/useModelForm';
+import { useSave } from '../../hooks/useSave';
+import { selectToday, selectWeekStart } from '../../store/selectors/records';
+import { saveJob } from '../../store/thunks/jobs';
+import { updateSettings } from '../../store/thunks/settings';
+
+export function JobStep({ onBack }: { onBack: () => void }): ReactElement {
+  const today = useAppSelector(selectToday);
+  const weekStart = useAppSelector(selectWeekStart);
+  const runSave = useSave();
+  const { requestConfirmation } = useDialogs();
+  const formik = useModelForm(JOB_FORM, useBlankJob(), async (job) => {
+    await runSave(saveJob(job));
+  });
+
+  async function confirmLeaving(): Promise<boolean> {
+    return !formik.dirty || requestConfirmation(DISCARD_CONFIRMATION);
+  }
+
+  async function returnToTaxStep(): Promise<void> {
+    if (await confirmLeaving()) onBack();
+  }
+
+  async function skipStep(): Promise<void> {
+    if (await confirmLeaving()) await runSave(updateSettings({ onboarded: true }));
+  }
+
+  useBackInterceptor(returnToTaxStep);
+
+  return (
+    <Screen
+      header={<OnboardingHeader stepNumber={2} onBack={returnToTaxStep} onSkip={skipStep} />}
+      footer={
+        <Button label="Save job" isDisabled={formik.isSubmitting} onPress={formik.submitForm} />
+      }
+    >
+      <Introduction
+        title="Where do you work?"
+        message="A recent pay stub has your rate and pay period. You can add more jobs later."
+      />
+      <FormikProvider value={formik}>
+        <JobFields today={today} weekStart={weekStart} />
+      </FormikProvider>
+    </Screen>
+  );
+}

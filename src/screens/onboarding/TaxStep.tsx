@@ -1,0 +1,45 @@
+import { FormikProvider } from 'formik';
+import type { ReactElement } from 'react';
+
+import { OnboardingHeader } from '../../components/onboarding/OnboardingHeader';
+import { TaxBasicsFields } from '../../components/taxes/TaxBasicsFields';
+import { Button } from '../../components/ui/Button';
+import { Introduction } from '../../components/ui/Introduction';
+import { Screen } from '../../components/ui/Screen';
+import { TextButton } from '../../components/ui/TextButton';
+import { createTaxProfileForm } from '../../forms/taxProfileForm';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useModelForm } from '../../hooks/useModelForm';
+import { useRestoreBackup } from '../../hooks/useRestoreBackup';
+import { useSave } from '../../hooks/useSave';
+import { selectTaxProfile, selectToday } from '../../store/selectors/records';
+import { saveTaxProfile } from '../../store/thunks/settings';
+
+export function TaxStep({ onFinish }: { onFinish: () => void }): ReactElement {
+  const today = useAppSelector(selectToday);
+  const taxProfile = useAppSelector(selectTaxProfile);
+  const runSave = useSave();
+  const startRestore = useRestoreBackup();
+  const formik = useModelForm(createTaxProfileForm(today), taxProfile, async (terms) => {
+    if ((await runSave(saveTaxProfile({ ...taxProfile, ...terms }))).isSaved) onFinish();
+  });
+
+  return (
+    <Screen
+      header={<OnboardingHeader stepNumber={1} onSkip={onFinish} />}
+      footer={
+        <Button label="Continue" isDisabled={formik.isSubmitting} onPress={formik.submitForm} />
+      }
+    >
+      <Introduction
+        hasLogo
+        title="Know your paycheck before payday"
+        message={'Three answers set up your taxes.\nNo account. Everything stays on this phone.'}
+      />
+      <FormikProvider value={formik}>
+        <TaxBasicsFields today={today} />
+      </FormikProvider>
+      <TextButton label="New phone? Restore a backup" onPress={startRestore} />
+    </Screen>
+  );
+}
