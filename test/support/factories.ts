@@ -71,3 +71,15 @@ export function createSettings(overrides = {}) {
     ...overrides,
   };
 }
+
+/** Defaults: an onboarded app with one job, no shifts and no state. */
+export function createAppData({ settings, ...collections } = {}) {
+  return {
+    jobs: [createJob()],
+    shifts: [],
+    payStubs: [],
+    taxProfile: createTaxProfile(),
+    settings: createSettings(settings),
+    ...collections,
+  };
+}

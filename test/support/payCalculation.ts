@@ -1,5 +1,5 @@
-import { calculatePayPeriods } from '../../src/engine/payPeriods';
 import { createJob, createShift, createTaxProfile } from './factories';
+import { calculatePayPeriods } from '../../src/engine/payPeriods';
 
 /** `job`, `taxProfile` and each shift list only the fields that differ from the factory defaults. */
 export function calculatePeriods({

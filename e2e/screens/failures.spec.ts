@@ -1,0 +1,50 @@
+import { test } from '../support/fixtures';
+
+const LAUNCH_FAILURES = {
+  'read-failure': 'Couldn’t open your data',
+  'newer-version': 'Update Shiftworth',
+  corrupt: 'Some saved data was damaged',
+  'lock-unreadable': 'Can’t check your app lock',
+  'lock-missing': 'Your app lock was lost',
+};
+
+for (const [scenario, expectedText] of Object.entries(LAUNCH_FAILURES)) {
+  test(`launch with ${scenario}`, async ({ app, inspectState }) => {
+    await app.openScenario(scenario);
+    await inspectState(`launch-${scenario}`, expectedText);
+  });
+}
+
+test('failed saves', async ({ app, inspectState }) => {
+  await app.openScenario('save-failure');
+  await app.pressControls('Add shift', 'Save shift');
+  await inspectState('shift-editor-save-failed', "Couldn't save");
+  await app.pressControls(
+    'Close',
+    /^Next paycheck/,
+    'Previous period',
+    'Check against your pay stub'
+  );
+  await app.fillField('Net pay', '1400');
+  await app.pressControls('Save');
+  await inspectState('stub-save-failed', "Couldn't save");
+  await app.pressControls(
+    'Close',
+    'Discard',
+    'Back',
+    'Settings',
+    'Save a timesheet',
+    'Save shifts'
+  );
+  await inspectState('timesheet-save-failed', "Couldn't save");
+});
+
+test.describe(() => {
+  test.use({ expectsConsoleErrors: true });
+
+  test('a rendering error', async ({ app, inspectState }) => {
+    await app.openScenario('render-error');
+    await app.pressControls('Add shift', /^Date/);
+    await inspectState('error-boundary', 'Something went wrong');
+  });
+});

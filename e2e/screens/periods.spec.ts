@@ -1,0 +1,93 @@
+import {
+  createJanuaryShifts,
+  createJob,
+  createPayStub,
+  createTaxProfile,
+} from '../../test/support/factories';
+import { test } from '../support/fixtures';
+
+test('breakdown and explanations', async ({ app, inspectState }) => {
+  await app.openScenario('sample');
+  await app.pressControls(/^Next paycheck/);
+  await inspectState('period', 'Net pay (estimate)');
+  for (const [label, name] of [
+    ['Overtime', 'overtime'],
+    ['Federal tax', 'federal'],
+    ['Illinois tax', 'state'],
+    ['Social Security', 'social-security'],
+    ['Medicare', 'medicare'],
+  ]) {
+    await app.pressControls(new RegExp(`^${label},`));
+    await inspectState(`period-explanation-${name}`, label);
+    await app.pressControls('Close');
+  }
+  await app.pressControls('Next period', 'Worked + planned');
+  await app.scrollToText(/^Shifts/);
+  await inspectState('period-shifts', 'Mark all planned as worked');
+});
+
+test('a paycheck that cash tips reduce to zero', async ({ app, inspectState }) => {
+  await app.openWithData({
+    jobs: [createJob({ name: 'Harbor Grill', hourlyRate: '3.63', tippedMinimumWage: '15' })],
+    shifts: createJanuaryShifts([5, 6, 7, 8], { durationMinutes: 360, cashTips: '160' }),
+    taxProfile: createTaxProfile({ stateCode: 'MD', county: 'Howard', allowances: 1 }),
+  });
+  await app.pressControls(/^Next paycheck/);
+  await inspectState('period-cash-tips', 'in cash tips, you keep');
+  await app.scrollToText('Medicare');
+  await inspectState('period-notices', 'too small to cover');
+  await app.pressControls(/^Local tax/);
+  await inspectState('period-explanation-county', 'Rate for Howard');
+  await app.pressControls('Close', /^MD FAMLI/);
+  await inspectState('period-explanation-payroll-tax', 'Employers in Maryland');
+});
+
+test('entering a pay stub', async ({ app, inspectState }) => {
+  await app.openScenario('sample');
+  await app.pressControls(/^Next paycheck/, 'Previous period');
+  await inspectState('period-paid', 'Check against your pay stub');
+  await app.pressControls('Check against your pay stub');
+  await inspectState('stub-sheet', 'Your pay stub');
+  await app.fillField('Net pay', '1,390');
+  await app.fillField('Total hours', '72');
+  await app.pressControls('Save');
+  await inspectState('stub-fewer-hours', 'fewer than you logged');
+  await app.pressControls(/^Remove Stub/);
+  await inspectState('stub-remove-dialog', 'Remove this pay stub?');
+  await app.pressControls('Cancel', 'Previous period');
+  await inspectState('stub-match', 'Your pay stub matches');
+  await app.pressControls('Previous period');
+  await inspectState('stub-deductions', 'Gross pay matches');
+});
+
+test('a pay stub without the overtime premium', async ({ app, inspectState }) => {
+  await app.openWithData({
+    jobs: [createJob({ paydayOffsetDays: 4 })],
+    shifts: createJanuaryShifts([4, 5, 6, 7, 8], { durationMinutes: 540 }),
+    payStubs: [createPayStub({ payday: '2027-01-13', net: '766.38', gross: '900' })],
+  });
+  await app.pressControls(/^Next paycheck/);
+  await inspectState('stub-overtime', 'paid at the regular rate');
+});
+
+test('history and year summary', async ({ app, inspectState }) => {
+  await app.openScenario('sample');
+  await app.pressControls('History', /^December 2026/);
+  await inspectState('history', 'Estimated take-home in Dec 2026');
+  await app.scrollToText('January 2027');
+  await inspectState('history-rows', 'Matches stub');
+  await app.pressControls('Corner Café');
+  await inspectState('history-filtered', 'Estimated take-home in January');
+  await app.pressControls('Year summary', 'All jobs', 'Previous year');
+  await inspectState('year-summary', 'Estimated take-home in 2026');
+  await app.scrollToText('By job');
+  await inspectState('year-summary-tax-return', 'Qualified overtime');
+});
+
+test('a year without paychecks', async ({ app, inspectState }) => {
+  await app.openWithData({ shifts: createJanuaryShifts([20], { status: 'planned' }) });
+  await app.pressControls('History');
+  await inspectState('history-planned-only', 'Upcoming');
+  await app.pressControls('Year summary');
+  await inspectState('year-summary-empty', 'No paychecks in 2027');
+});
