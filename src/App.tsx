@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ErrorBoundary } from './components/app/ErrorBoundary';
+import { ThemeProvider } from './components/app/ThemeProvider';
 import { DialogProvider } from './components/ui/DialogProvider';
 import { ChangedFormsContext } from './hooks/useChangedForms';
 import { ServicesContext } from './hooks/useServices';
@@ -14,6 +15,23 @@ import { LaunchGate } from './navigation/LaunchGate';
 import { LockGate } from './navigation/LockGate';
 import type { Services } from './services/types';
 import { createAppStore } from './store/store';
+
+function AppContent(): ReactElement {
+  return (
+    <ThemeProvider>
+      <StatusBar style="auto" />
+      <LaunchGate>
+        <LockGate>
+          <ErrorBoundary>
+            <DialogProvider>
+              <AppNavigation />
+            </DialogProvider>
+          </ErrorBoundary>
+        </LockGate>
+      </LaunchGate>
+    </ThemeProvider>
+  );
+}
 
 /** Call at module scope in an entry point, so that the splash screen is held before it can hide. */
 export function createApp(services: Services): ComponentType {
@@ -28,16 +46,7 @@ export function createApp(services: Services): ComponentType {
           <ServicesContext value={services}>
             <StoreProvider store={store}>
               <ChangedFormsContext value={changedForms}>
-                <StatusBar style="auto" />
-                <LaunchGate>
-                  <LockGate>
-                    <ErrorBoundary>
-                      <DialogProvider>
-                        <AppNavigation />
-                      </DialogProvider>
-                    </ErrorBoundary>
-                  </LockGate>
-                </LaunchGate>
+                <AppContent />
               </ChangedFormsContext>
             </StoreProvider>
           </ServicesContext>

@@ -19,12 +19,7 @@ test('failed saves', async ({ app, inspectState }) => {
   await app.openScenario('save-failure');
   await app.pressControls('Add shift', 'Save shift');
   await inspectState('shift-editor-save-failed', "Couldn't save");
-  await app.pressControls(
-    'Close',
-    /^Next paycheck/,
-    'Previous period',
-    'Check against your pay stub'
-  );
+  await app.pressControls('Close', /^Next paycheck/, 'Previous period', 'Check your pay stub');
   await app.fillField('Net pay', '1400');
   await app.pressControls('Save');
   await inspectState('stub-save-failed', "Couldn't save");

@@ -14,7 +14,7 @@ test('a job without shifts', async ({ app, inspectState }) => {
   await app.openWithData({});
   await inspectState('home-no-shifts', 'Log a shift to see your next paycheck.');
   await app.pressControls('Calendar');
-  await inspectState('calendar-empty', 'No shifts on this day.');
+  await inspectState('calendar-empty', 'No shifts logged or planned.');
   await app.pressControls('Back', /^Example job/);
   await inspectState('period-empty', 'No shifts in this period');
 });

@@ -10,7 +10,7 @@ test('tax step', async ({ app, inspectState }) => {
   await app.fillField('Search', 'mary');
   await app.pressControls('Maryland');
   await inspectState('onboarding-county-picker', 'Allegany');
-  await app.pressControls('Close', 'Continue');
+  await app.pressControls('Close');
   await inspectState('onboarding-county-missing', 'Choose the county where you live.');
 });
 

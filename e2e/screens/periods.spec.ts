@@ -45,8 +45,8 @@ test('a paycheck that cash tips reduce to zero', async ({ app, inspectState }) =
 test('entering a pay stub', async ({ app, inspectState }) => {
   await app.openScenario('sample');
   await app.pressControls(/^Next paycheck/, 'Previous period');
-  await inspectState('period-paid', 'Check against your pay stub');
-  await app.pressControls('Check against your pay stub');
+  await inspectState('period-paid', 'Check your pay stub');
+  await app.pressControls('Check your pay stub');
   await inspectState('stub-sheet', 'Your pay stub');
   await app.fillField('Net pay', '1,390');
   await app.fillField('Total hours', '72');
@@ -73,7 +73,7 @@ test('a pay stub without the overtime premium', async ({ app, inspectState }) =>
 test('history and year summary', async ({ app, inspectState }) => {
   await app.openScenario('sample');
   await app.pressControls('History', /^December 2026/);
-  await inspectState('history', 'Estimated take-home in Dec 2026');
+  await inspectState('history', 'Estimated take-home in December 2026');
   await app.scrollToText('January 2027');
   await inspectState('history-rows', 'Matches stub');
   await app.pressControls('Corner Café');

@@ -32,7 +32,7 @@ test('notices and confirmations', async ({ app, inspectState }) => {
   await app.pickValue(/^Date/, '2027-01-07');
   await inspectState('shift-editor-overtime', 'of overtime');
   await app.pressControls('Save shift');
-  await inspectState('shift-long-dialog', 'Is this shift 17.5 hours?');
+  await inspectState('shift-long-dialog', 'Is this shift 20 hours?');
   await app.pressControls('Save anyway');
   await inspectState('shift-overlap-dialog', 'This overlaps another shift');
 });

@@ -34,7 +34,7 @@ export const test = baseTest.extend({
   inspectState: async ({ app, page, inspection }, provideFixture) => {
     await provideFixture(async (stateName, expectedText) => {
       await expect(app.getText(expectedText)).toBeVisible();
-      await INSPECTIONS[inspection](page, stateName);
+      await INSPECTIONS[inspection](page, stateName, app.getText(expectedText));
     });
   },
 });

@@ -12,7 +12,7 @@ const PHONES = [
 /** Covers the CSS transition through which react-native-safe-area-context detects new insets. */
 const LAYOUT_SETTLE_MS = 250;
 
-async function captureScreenshots(page, stateName) {
+async function captureScreenshots(page, stateName, subject) {
   const session = await page.context().newCDPSession(page);
   for (const { viewport, insets } of PHONES) {
     await page.setViewportSize(viewport);
@@ -20,7 +20,9 @@ async function captureScreenshots(page, stateName) {
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      await subject.scrollIntoViewIfNeeded();
       await page.screenshot({
+        style: '.__expo_fast_refresh { display: none }',
         path: `screenshots/${viewport.width}x${viewport.height}-${colorScheme}/${stateName}.png`,
       });
     }

@@ -58,7 +58,8 @@ export class PreviewApp {
   }
 
   getText(text) {
-    return this.page.getByText(text).filter({ visible: true }).last();
+    const exposedElements = this.page.locator(':not([aria-hidden=true] *)');
+    return this.page.getByText(text).and(exposedElements).filter({ visible: true }).first();
   }
 
   scrollToText(text) {

@@ -2,11 +2,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { FormikProps, FormikValues } from 'formik';
 import { useRef } from 'react';
 
-import { DISCARD_CONFIRMATION } from '../components/form/discardConfirmation';
-import type { FormDefinition } from '../forms/formDefinition';
 import { useRegisterChangedForm } from './useChangedForms';
 import { useDialogs } from './useDialogs';
 import { useModelForm } from './useModelForm';
+import { DISCARD_CONFIRMATION } from '../components/form/discardConfirmation';
+import type { FormDefinition } from '../forms/formDefinition';
 
 interface EditorForm<Values> {
   formik: FormikProps<Values>;

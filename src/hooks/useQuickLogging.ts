@@ -1,6 +1,7 @@
 import { useAppNavigation } from './useAppNavigation';
 import { useAppSelector } from './useAppStore';
 import { useDialogs } from './useDialogs';
+import { useJobChoice } from './useJobChoice';
 import { useSave } from './useSave';
 import { useServices } from './useServices';
 import { useShiftActions } from './useShiftActions';
@@ -35,7 +36,8 @@ export function useQuickLogging(): QuickLogging {
   const activeJobs = useAppSelector(selectActiveJobs);
   const jobsById = useAppSelector(selectJobsById);
   const { getTimestamp, playHaptic } = useServices();
-  const { requestChoice, requestConfirmation, showToast } = useDialogs();
+  const chooseByJob = useJobChoice();
+  const { requestConfirmation, showToast } = useDialogs();
   const runSave = useSave();
   const { runUndoableChange } = useShiftActions();
   const { confirmOverlap } = useShiftConfirmation();
@@ -59,12 +61,9 @@ export function useQuickLogging(): QuickLogging {
   }
 
   async function clockIn(): Promise<void> {
-    const options = activeJobs.map((job) => ({ value: job.id, label: job.name }));
-    const jobId =
-      options.length === 1
-        ? options[0].value
-        : await requestChoice({ title: 'Clock in at', options });
-    if (jobId && (await runSave(startActiveShift(jobId))).isSaved) playHaptic('success');
+    const items = activeJobs.map((job) => ({ job }));
+    const choice = await chooseByJob('Clock in at', items);
+    if (choice && (await runSave(startActiveShift(choice.job.id))).isSaved) playHaptic('success');
   }
 
   async function confirmDiscard(message: string): Promise<void> {

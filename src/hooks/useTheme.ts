@@ -1,11 +1,14 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getJobColorPair, type ColorPair } from '../constants/dataColors';
 import { THEMES, type Colors, type Theme } from '../constants/theme';
 import type { Job } from '../engine/records';
 
+export const ThemeContext = createContext(THEMES.light);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return useContext(ThemeContext);
 }
 
 export function useJobColors(job: Job): ColorPair {

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { joinDetails } from './text';
 import {
   countDaysBetween,
   getDayOfMonth,
@@ -20,7 +21,7 @@ const DATE_PATTERNS = {
   monthDayYear: 'MMM d, yyyy',
   weekday: 'EEE',
   shortMonth: 'MMM',
-  shortMonthYear: 'MMM yyyy',
+
   month: 'MMMM',
   monthYear: 'MMMM yyyy',
 };
@@ -69,5 +70,5 @@ export function formatTime(minuteOfDay: number): string {
 }
 
 export function formatPeriodWithPayday(dates: PeriodDates): string {
-  return `${formatDateRange(dates)} · pays ${formatDate(dates.payday, 'monthDay')}`;
+  return joinDetails(formatDateRange(dates), `pays ${formatDate(dates.payday, 'monthDay')}`);
 }

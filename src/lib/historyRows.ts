@@ -1,9 +1,9 @@
 import { formatDate, formatDateRange } from './dateFormat';
-import { formatHours, formatMoney } from './numberFormat';
+import { formatHoursAndGross, formatMoney } from './numberFormat';
 import { summarizeStubCheck } from './stubCheckFormat';
 import type { Tone } from '../constants/theme';
 import { groupByKey } from '../engine/collections';
-import type { IsoDate } from '../engine/dates';
+import { compareStrings, type IsoDate } from '../engine/dates';
 import type { PayPeriod } from '../engine/paycheck';
 import type { PayStub } from '../engine/records';
 import { checkPayStubs } from '../engine/reports/payStubCheck';
@@ -26,9 +26,13 @@ interface HistoryRowText {
   includesPlanned: boolean;
 }
 
+/** Keeps the order of the months. Within one, the period that ends last comes first. */
 export function groupByPaydayMonth(periods: readonly PeriodReference[]): HistorySection[] {
   const periodsByMonth = groupByKey(periods, ({ dates }) => dates.payday.slice(0, 7));
-  return Array.from(periodsByMonth, ([key, data]) => ({ key, data }));
+  return Array.from(periodsByMonth, ([key, data]) => ({
+    key,
+    data: data.sort((left, right) => compareStrings(right.dates.end, left.dates.end)),
+  }));
 }
 
 function describeProgress(
@@ -52,7 +56,7 @@ export function describeHistoryPeriod(
   const stubSummary = check && summarizeStubCheck(check);
   return {
     title: formatDateRange(dates),
-    subtitle: `${formatHours(period.earnings.paidMinutes)} · ${formatMoney(period.gross)}\u00A0gross`,
+    subtitle: formatHoursAndGross(period.earnings),
     amount: formatMoney(period.net),
     caption: stubSummary?.label ?? describeProgress(period, today),
     captionTone: stubSummary?.tone,

@@ -1,5 +1,6 @@
 import { Decimal } from 'decimal.js';
 
+import { joinDetails } from './text';
 import { MINUTES_PER_HOUR } from '../engine/dates';
 
 const MINUS_SIGN = '−';
@@ -44,6 +45,10 @@ export function formatHourCount(minutes: number, decimalPlaces = 2): string {
 
 export function formatHours(minutes: number): string {
   return `${formatHourCount(minutes)}\u00A0h`;
+}
+
+export function formatHoursAndGross(totals: { paidMinutes: number; gross: Decimal }): string {
+  return joinDetails(formatHours(totals.paidMinutes), `${formatMoney(totals.gross)} gross`);
 }
 
 /** `noun` must form its plural with "s". */

@@ -47,8 +47,8 @@ export function describeShift(shift: Shift): string {
   return joinDetails(
     hasTimes && formatHours(getPaidMinutes(shift)),
     hasTimes && endsNextDay(startMinute, endMinute) && 'ends next day',
-    breakMinutes > 0 && `${breakMinutes}\u00A0min break`,
+    breakMinutes > 0 && `${breakMinutes} min break`,
     describeShiftPay(shift),
-    !tips.isZero() && `${formatMoney(tips)}\u00A0tips`
+    !tips.isZero() && `${formatMoney(tips)} tips`
   );
 }

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TabBarBackdrop } from './TabBarBackdrop';
 import type { TabParamList } from './types';
 import { AppText } from '../components/ui/AppText';
 import { Icon, type IconName } from '../components/ui/Icon';
@@ -24,6 +25,7 @@ const BUTTON_OVERHANG = 20;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { openNewShift } = useShiftNavigation();
+  const bottom = Math.max(insets.bottom, GAP);
 
   function renderTab(name: TabName): ReactElement {
     const isActive = state.routes[state.index].name === name;
@@ -52,7 +54,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom, GAP) }]}>
+    <View style={[styles.container, { bottom }]}>
+      <TabBarBackdrop bottomOffset={bottom} />
       <View style={styles.bar} />
       <View role="tablist" style={styles.tabPair}>
         {renderTab('Home')}

@@ -5,13 +5,13 @@ import { MonthGrid } from '../components/calendar/MonthGrid';
 import { JobRow } from '../components/jobs/JobRow';
 import { ShiftList } from '../components/shifts/ShiftList';
 import { Button } from '../components/ui/Button';
-import { Card, ListCard } from '../components/ui/Card';
+import { ListCard } from '../components/ui/Card';
 import { Columns } from '../components/ui/Columns';
 import { RangeStepper } from '../components/ui/RangeStepper';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SectionLabel } from '../components/ui/SectionLabel';
-import { StatStrip } from '../components/ui/StatStrip';
+import { StatCard } from '../components/ui/StatCard';
 import { getMonthRange, isInRange } from '../engine/dates';
 import { estimatePeriod } from '../engine/reports/periodEstimates';
 import { useAppSelector } from '../hooks/useAppStore';
@@ -71,11 +71,18 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
           />
         )}
       />
+      <StatCard
+        stats={[
+          { label: 'Worked', value: formatHours(totals.workedMinutes) },
+          { label: 'Planned', value: formatHours(totals.plannedMinutes) },
+          { label: 'Est. gross', value: formatWholeDollars(totals.gross) },
+        ]}
+      />
       <SectionLabel>{formatDate(selectedDate, 'long')}</SectionLabel>
       <ShiftList
         shifts={shiftsByDate.get(selectedDate) ?? []}
         jobsById={jobsById}
-        emptyMessage="No shifts on this day."
+
         onOpenShift={openShift}
       />
       {paydayEstimates && (
@@ -99,16 +106,6 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
           ))}
         </ListCard>
       )}
-      <SectionLabel>{`${formatDate(month.start, 'month')} totals · estimate`}</SectionLabel>
-      <Card>
-        <StatStrip
-          stats={[
-            { label: 'Worked', value: formatHours(totals.workedMinutes) },
-            { label: 'Planned', value: formatHours(totals.plannedMinutes) },
-            { label: 'Gross', value: formatWholeDollars(totals.gross) },
-          ]}
-        />
-      </Card>
     </Screen>
   );
 }

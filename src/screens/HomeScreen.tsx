@@ -13,7 +13,7 @@ import { NoStateNotice } from '../components/taxes/NoStateNotice';
 import type { PeriodEstimate } from '../engine/reports/periodEstimates';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useDialogs } from '../hooks/useDialogs';
+import { useJobChoice } from '../hooks/useJobChoice';
 import { useQuickLogging } from '../hooks/useQuickLogging';
 import { useShiftActions } from '../hooks/useShiftActions';
 import { formatMoney } from '../lib/numberFormat';
@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
   const activeCalculator = useAppSelector(
     (state) => activeShift && selectCalculator(state, activeShift.jobId)
   );
-  const { requestChoice } = useDialogs();
+  const chooseByJob = useJobChoice();
   const { markWorked } = useShiftActions();
   const logging = useQuickLogging();
   const hasActiveJobs = figures.currentEstimates.length > 0;
@@ -52,14 +52,12 @@ export function HomeScreen(): ReactElement {
   }
 
   async function openNextPaycheck(estimates: readonly PeriodEstimate[]): Promise<void> {
-    const options = estimates.map(({ job, worked }, index) => ({
-      value: index,
-      label: job.name,
-      description: `${formatMoney(worked.net)} estimated take-home`,
+    const items = estimates.map((estimate) => ({
+      ...estimate,
+      description: `${formatMoney(estimate.worked.net)} estimated take-home`,
     }));
-    const index =
-      options.length === 1 ? 0 : await requestChoice({ title: 'Which paycheck?', options });
-    if (index !== null) openPeriod(estimates[index]);
+    const choice = await chooseByJob('Which paycheck?', items);
+    if (choice) openPeriod(choice);
   }
 
   const header = (

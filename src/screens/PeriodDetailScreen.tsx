@@ -113,34 +113,43 @@ export function PeriodDetailScreen({
         deductions={listDisplayedDeductions(period)}
       />
       <PayStubSection job={job} paycheck={worked} onSaveTimesheet={saveTimesheet} />
-      <PayBreakdown rows={listPayStubRows(period)} />
-      <PeriodNotices period={period} onEditTaxProfile={() => navigation.navigate('TaxProfile')} />
-      <SectionLabel>
-        {joinDetails(
-          'Shifts',
-          workedMinutes > 0 && `${formatHours(workedMinutes)} worked`,
-          plannedMinutes > 0 && `${formatHours(plannedMinutes)} planned`
-        )}
-      </SectionLabel>
-      <ShiftList
-        shifts={shifts}
-        emptyMessage="No shifts in this period. Tap + to add one."
-        onOpenShift={openShift}
-      />
-      {plannedMinutes > 0 && (
-        <Button
-          icon="check-all"
-          label="Mark all planned as worked"
-          onPress={() => markWorked(shifts)}
-        />
-      )}
-      {shifts.length > 0 && (
-        <Button
-          variant="secondary"
-          icon="file-delimited-outline"
-          label="Save a timesheet"
-          onPress={saveTimesheet}
-        />
+      {shifts.length === 0 ? (
+        <EmptyState
+          picture="calendar-blank-outline"
+          title="No shifts in this period"
+          message="Add one to see its gross pay, taxes and take-home."
+        >
+          <Button label="Add a shift" onPress={addShift} />
+        </EmptyState>
+      ) : (
+        <>
+          <PayBreakdown rows={listPayStubRows(period)} />
+          <PeriodNotices
+            period={period}
+            onEditTaxProfile={() => navigation.navigate('TaxProfile')}
+          />
+          <SectionLabel>
+            {joinDetails(
+              'Shifts',
+              workedMinutes > 0 && `${formatHours(workedMinutes)} worked`,
+              plannedMinutes > 0 && `${formatHours(plannedMinutes)} planned`
+            )}
+          </SectionLabel>
+          <ShiftList shifts={shifts} onOpenShift={openShift} />
+          {plannedMinutes > 0 && (
+            <Button
+              icon="check-all"
+              label="Mark all planned as worked"
+              onPress={() => markWorked(shifts)}
+            />
+          )}
+          <Button
+            variant="secondary"
+            icon="file-delimited-outline"
+            label="Save a timesheet"
+            onPress={saveTimesheet}
+          />
+        </>
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { FormikProvider } from 'formik';
+import { FormikProvider, type FormikErrors } from 'formik';
 import type { ReactElement } from 'react';
 
 import { FormTextField } from '../components/form/FormTextField';
@@ -9,6 +9,7 @@ import { ShiftImpactSummary } from '../components/shifts/ShiftImpactSummary';
 import { ShiftOptionRows } from '../components/shifts/ShiftOptionRows';
 import { ShiftTimeFields } from '../components/shifts/ShiftTimeFields';
 import { ShiftTipFields } from '../components/shifts/ShiftTipFields';
+import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { IconButton } from '../components/ui/IconButton';
@@ -21,6 +22,7 @@ import { SHIFT_STATUS_LABELS } from '../constants/labels';
 import { isTippedOnDate } from '../engine/jobs';
 import { calculateShiftImpact } from '../engine/logging/shiftImpact';
 import { getPaidMinutes, hasValidPaidMinutes } from '../engine/shifts';
+import type { ShiftFormValues } from '../forms/shiftForm';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useShiftEditor } from '../hooks/useShiftEditor';
 import { formatCount } from '../lib/numberFormat';
@@ -34,6 +36,15 @@ const TITLES: Record<ShiftEditorParams['mode'], string> = {
   addTips: 'Add tips',
   clockOut: 'Clock out',
 };
+
+/** Names the invalid field, whose own message can be scrolled out of view. */
+function describeBlockedSave(errors: FormikErrors<ShiftFormValues>, shiftCount: number): string {
+  if (errors.breakMinutes) return 'Fix the break to save.';
+  if (errors.paycheckTips || errors.cashTips) return 'Fix the tips to save.';
+  if (errors.note) return 'Shorten the note to save.';
+  if (!errors.duration && shiftCount === 0) return 'This repeat adds no new shifts.';
+  return 'Fix the hours to save.';
+}
 
 export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactElement {
   const { mode, initialShift } = route.params;
@@ -64,11 +75,17 @@ export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactE
       header={<ScreenHeader isEditor title={TITLES[mode]} action={deleteButton} />}
       footer={
         <>
-          <ShiftImpactSummary
-            paidMinutes={getPaidMinutes(draft)}
-            impact={impact}
-            shiftCount={shiftCount}
-          />
+          {impact && shiftCount > 0 ? (
+            <ShiftImpactSummary
+              paidMinutes={getPaidMinutes(draft)}
+              impact={impact}
+              shiftCount={shiftCount}
+            />
+          ) : (
+            <AppText variant="secondary" color="error">
+              {describeBlockedSave(formik.errors, shiftCount)}
+            </AppText>
+          )}
           <Button
             label={shiftCount > 1 ? `Save ${formatCount(shiftCount, 'shift')}` : 'Save shift'}
             isDisabled={!formik.isValid || formik.isSubmitting || shiftCount === 0}

@@ -30,7 +30,7 @@ export function TaxProfileScreen(): ReactElement {
   const { resolveTaxProfileEdit } = useEffectiveDatePrompts();
   const form = createTaxProfileForm(today);
 
-  const { formik, closeScreen } = useEditorForm(form, taxProfile, async (editedTerms) => {
+  const { formik } = useEditorForm(form, taxProfile, async (editedTerms) => {
     const resolvedProfile = await resolveTaxProfileEdit(getChangedFields(taxProfile, editedTerms));
     return resolvedProfile !== null && (await runSave(saveTaxProfile(resolvedProfile))).isSaved;
   });

@@ -4,20 +4,20 @@ import { View } from 'react-native';
 import { JobSummary } from '../components/jobs/JobSummary';
 import { PayBreakdown } from '../components/period/PayBreakdown';
 import { TakeHomeCard } from '../components/period/TakeHomeCard';
-import { Card, ListCard } from '../components/ui/Card';
+import { ListCard } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
 import { layoutStyles } from '../components/ui/layoutStyles';
 import { RangeStepper } from '../components/ui/RangeStepper';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SectionLabel } from '../components/ui/SectionLabel';
-import { StatStrip } from '../components/ui/StatStrip';
+import { StatCard } from '../components/ui/StatCard';
 import { FederalDeductionsCard } from '../components/year/FederalDeductionsCard';
 import { getYear } from '../engine/dates';
 import { getFederalDeductionLimits } from '../engine/reports/yearSummary';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useJobFilter } from '../hooks/useJobFilter';
-import { formatHours, formatMoney } from '../lib/numberFormat';
+import { formatHours, formatHoursAndGross, formatMoney } from '../lib/numberFormat';
 import { listYearSummaryRows } from '../lib/yearSummaryRows';
 import type { ScreenProps } from '../navigation/types';
 import { selectTaxProfile, selectToday } from '../store/selectors/records';
@@ -56,15 +56,13 @@ export function YearSummaryScreen({ route }: ScreenProps<'YearSummary'>): ReactE
             earnings={total}
             deductions={total.deductions}
           />
-          <Card>
-            <StatStrip
-              stats={[
-                { label: 'Hours', value: formatHours(total.paidMinutes) },
-                { label: 'Overtime', value: formatHours(total.overtimeMinutes) },
-                { label: 'Paychecks', value: String(total.paycheckCount) },
-              ]}
-            />
-          </Card>
+          <StatCard
+            stats={[
+              { label: 'Hours', value: formatHours(total.paidMinutes) },
+              { label: 'Overtime', value: formatHours(total.overtimeMinutes) },
+              { label: 'Paychecks', value: String(total.paycheckCount) },
+            ]}
+          />
           <PayBreakdown rows={listYearSummaryRows(total)} />
           {jobSummaries.length > 1 && (
             <>
@@ -75,7 +73,7 @@ export function YearSummaryScreen({ route }: ScreenProps<'YearSummary'>): ReactE
                     <JobSummary
                       job={job}
                       title={job.name}
-                      subtitle={`${formatHours(summary.paidMinutes)} · ${formatMoney(summary.gross)} gross`}
+                      subtitle={formatHoursAndGross(summary)}
                       amount={formatMoney(summary.net)}
                       caption="take-home"
                     />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { HoursPill } from './HoursPill';
 import { PaydayMarker } from './PaydayMarker';
 import { getJobColorPair } from '../../constants/dataColors';
-import { CONSTRAINED_FONT_SCALE } from '../../constants/theme';
+import { CONSTRAINED_FONT_SCALE, MIN_TOUCH_SIZE } from '../../constants/theme';
 import { groupByKey } from '../../engine/collections';
 import { getDayOfMonth, type IsoDate } from '../../engine/dates';
 import type { Job, Shift } from '../../engine/records';
@@ -60,15 +60,16 @@ export function DayCell({
       style={[styles.cell, isSelected && styles.selectedCell]}
     >
       <View style={styles.dayRow}>
-        <AppText
-          variant="secondary"
-          weight={isToday ? 'extrabold' : 'semibold'}
-          color={isToday ? 'primary' : 'text'}
-          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
-          style={isToday && styles.today}
-        >
-          {getDayOfMonth(date)}
-        </AppText>
+        <View style={isToday && styles.today}>
+          <AppText
+            variant="secondary"
+            weight="semibold"
+            color={isToday ? 'onPrimary' : 'text'}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          >
+            {getDayOfMonth(date)}
+          </AppText>
+        </View>
         {isPayday && <PaydayMarker />}
       </View>
       {totals.slice(0, MAX_PILL_COUNT).map(({ key, job, status, minutes }) => (
@@ -92,7 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
   cell: {
     flexGrow: 1,
     gap: 2,
-    minHeight: 50,
+    minHeight: MIN_TOUCH_SIZE,
     padding: 2,
     borderWidth: 2,
     borderRadius: 10,
@@ -106,5 +107,12 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 2,
     minHeight: 22,
   },
-  today: { textDecorationLine: 'underline' },
+  today: {
+    width: 24,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 11,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -1,13 +1,14 @@
-import { useField, useFormikContext } from 'formik';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useField } from 'formik';
+import { useRef, type ReactElement } from 'react';
 
+import { useInvalidSubmitHandler } from '../../hooks/useInvalidSubmitHandler';
 import type { NumberUnit } from '../../lib/inputParsing';
 import { TextField, type TextFieldHandle, type TextFieldProps } from '../ui/TextField';
 
 const UNIT_PROPS: Record<NumberUnit, Partial<TextFieldProps>> = {
   dollars: { keyboardType: 'decimal-pad', prefix: '$', placeholder: '0.00' },
   percent: { keyboardType: 'decimal-pad', suffix: '%', placeholder: '0' },
-  multiplier: { keyboardType: 'decimal-pad', suffix: '×' },
+  multiplier: { keyboardType: 'decimal-pad', suffix: '× pay' },
   minutes: { keyboardType: 'number-pad', suffix: 'min' },
   // A decimal pad has no colon. Android falls back to its full keyboard for this type.
   hours: { keyboardType: 'numbers-and-punctuation', suffix: 'hours', autoCorrect: false },
@@ -31,15 +32,9 @@ export function FormTextField({
   ...textFieldProps
 }: FormTextFieldProps): ReactElement {
   const [{ value }, { error, touched }, { setValue, setTouched }] = useField<string>(name);
-  const { errors, submitCount, isSubmitting } = useFormikContext();
-  const textFieldRef = useRef<TextFieldHandle>(null);
 
-  const focusIfFirstInvalid = useEffectEvent(() => {
-    if (Object.keys(errors)[0] === name) textFieldRef.current?.focus();
-  });
-  useEffect(() => {
-    if (submitCount > 0 && !isSubmitting) focusIfFirstInvalid();
-  }, [submitCount, isSubmitting]);
+  const textFieldRef = useRef<TextFieldHandle>(null);
+  useInvalidSubmitHandler(name, () => textFieldRef.current?.focus());
 
   return (
     <TextField

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChartBar } from './ChartBar';
 import { getJobColorPair } from '../../constants/dataColors';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { getYear, type IsoDate } from '../../engine/dates';
 import type { MonthlyNet } from '../../engine/reports/monthTotals';
 import { useTheme } from '../../hooks/useTheme';
@@ -30,25 +31,28 @@ export function TakeHomeChart({
   hasEarlier,
   hasLater,
   onStep,
-}: TakeHomeChartProps): ReactElement {
+}: TakeHomeChartProps): ReactElement | null {
   const { scheme } = useTheme();
   const [selectedStart, setSelectedStart] = useState<IsoDate | null>(null);
+  const hasOtherPages = hasEarlier || hasLater;
+  if (!hasOtherPages && months.every(({ total }) => total.isZero())) return null;
+
   const selected =
     months.find(({ month }) => month.start === selectedStart) ??
     months.findLast(({ month, total }) => month.start <= today && !total.isZero()) ??
     months[months.length - 1];
   const maxTotal = Math.max(1, ...months.map(({ total }) => total.toNumber()));
-  const monthStyle = getYear(selected.month.start) === getYear(today) ? 'month' : 'shortMonthYear';
+  const monthStyle = getYear(selected.month.start) === getYear(today) ? 'month' : 'monthYear';
   return (
     <Card>
+      <AppText variant="secondary">
+        Estimated take-home in {formatDate(selected.month.start, monthStyle)}
+      </AppText>
       <View style={styles.header}>
-        <View accessible style={layoutStyles.fill}>
-          <AppText variant="secondary">
-            Estimated take-home in {formatDate(selected.month.start, monthStyle)}
-          </AppText>
-          <AppText variant="tabTitle">{formatMoney(selected.total)}</AppText>
-        </View>
-        {(hasEarlier || hasLater) && (
+        <AppText variant="tabTitle" style={layoutStyles.fill}>
+          {formatMoney(selected.total)}
+        </AppText>
+        {hasOtherPages && (
           <>
             <IconButton
               icon="chevron-left"
@@ -93,7 +97,14 @@ export function TakeHomeChart({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -18,
+    marginBottom: -8,
+    marginRight: -10,
+  },
   bars: { flexDirection: 'row', marginHorizontal: -8 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', minHeight: 16, columnGap: 12, rowGap: 4 },
   legendItem: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 5 },

@@ -73,7 +73,7 @@ export function JobFields({ today, weekStart }: JobFieldsProps): ReactElement {
           <FormTextField
             name="name"
             label="Job name"
-            placeholder="Where you work"
+            placeholder="Employer"
             autoCapitalize="words"
           />
           <FormTextField name="hourlyRate" label="Hourly rate" unit="dollars" />

@@ -54,7 +54,7 @@ export function StubCheckCard({
       {suggestsTimesheet && (
         <MenuRow
           icon="file-delimited-outline"
-          label="Save a timesheet for payroll"
+          label="Timesheet for payroll"
           onPress={onSaveTimesheet}
         />
       )}
@@ -62,10 +62,10 @@ export function StubCheckCard({
         <MenuRow icon="briefcase-outline" label="Check this job’s rate" onPress={onEditJob} />
       )}
       {cause === 'deductions' && (
-        <MenuRow icon="piggy-bank-outline" label="Check deductions and W-4" onPress={onEditJob} />
+        <MenuRow icon="piggy-bank-outline" label="Deductions and W-4" onPress={onEditJob} />
       )}
       {cause === 'deductions' && (
-        <MenuRow icon="bank-outline" label="Check your tax profile" onPress={onEditTaxProfile} />
+        <MenuRow icon="bank-outline" label="Tax profile" onPress={onEditTaxProfile} />
       )}
       {stubs.map((stub) => {
         const title = `Stub of ${formatDate(stub.payday, 'monthDay')}`;

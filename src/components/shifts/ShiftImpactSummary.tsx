@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ShiftImpact } from '../../engine/logging/shiftImpact';
 import { formatHours, formatMoney } from '../../lib/numberFormat';
@@ -9,8 +9,7 @@ import { layoutStyles } from '../ui/layoutStyles';
 
 interface ShiftImpactSummaryProps {
   paidMinutes: number;
-  /** Null while the form is invalid. */
-  impact: ShiftImpact | null;
+  impact: ShiftImpact;
   /** The number of shifts that Save writes. `impact` describes one of them. */
   shiftCount: number;
 }
@@ -20,19 +19,8 @@ export function ShiftImpactSummary({
   impact,
   shiftCount,
 }: ShiftImpactSummaryProps): ReactElement {
-  if (!impact || shiftCount === 0) {
-    return (
-      <View style={[layoutStyles.row, styles.summary]}>
-        <AppText variant="secondary" style={layoutStyles.fill}>
-          {impact
-            ? 'This repeat adds no new shifts. Change its days or end date.'
-            : 'Fix what’s marked in red to save.'}
-        </AppText>
-      </View>
-    );
-  }
   return (
-    <View accessible style={[layoutStyles.row, styles.summary]}>
+    <View accessible style={layoutStyles.row}>
       <AppText variant="heading">
         {formatHours(paidMinutes)} <AppText variant="secondary">paid</AppText>
       </AppText>
@@ -50,7 +38,3 @@ export function ShiftImpactSummary({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { minHeight: 28 },
-});

@@ -10,21 +10,21 @@ interface ShiftListProps {
   shifts: readonly Shift[];
   /** When given, each row names its job. */
   jobsById?: ReadonlyMap<string, Job>;
-  emptyMessage: string;
+
   onOpenShift: (shift: Shift) => void;
 }
 
 export function ShiftList({
   shifts,
   jobsById,
-  emptyMessage,
+
   onOpenShift,
 }: ShiftListProps): ReactElement {
   if (shifts.length === 0) {
     return (
       <Card>
         <AppText variant="secondary" align="center">
-          {emptyMessage}
+          No shifts logged or planned.
         </AppText>
       </Card>
     );

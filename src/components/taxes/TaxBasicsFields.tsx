@@ -8,6 +8,7 @@ import { getStateOptions } from '../../engine/tax/stateOptions';
 import { getStateName, STATE_CODES } from '../../engine/tax/taxTables';
 import { changeFilingStatus, changeState, type TaxProfileValues } from '../../forms/taxProfileForm';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useInvalidSubmitHandler } from '../../hooks/useInvalidSubmitHandler';
 import { FormCheckbox } from '../form/FormCheckbox';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
@@ -60,6 +61,8 @@ export function TaxBasicsFields({ today }: { today: IsoDate }): ReactElement {
     await setValues(changedValues);
     if (changedValues.county === null) await pickCounty(changedValues);
   }
+
+  useInvalidSubmitHandler('county', () => pickCounty(values));
 
   return (
     <Card>

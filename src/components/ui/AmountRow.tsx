@@ -45,12 +45,12 @@ export function AmountRow({
         >
           {label}
         </AppText>
+        {onPress && <Icon name="information-outline" size={15} />}
         {detail && (
           <AppText variant="caption" style={layoutStyles.shrink}>
             {detail}
           </AppText>
         )}
-        {onPress && <Icon name="information-outline" size={15} />}
       </View>
       <AppText variant={variant} weight={emphasis ? 'bold' : 'semibold'} isTabular>
         {amount}

@@ -64,5 +64,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   stretched: { flexGrow: 1, paddingHorizontal: 2 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: 240 },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { useFieldBoxStyle } from './fieldBoxStyle';
 import { Icon } from './Icon';
+import { layoutStyles } from './layoutStyles';
 import type { Option } from './options';
 import { Touchable } from './Touchable';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -16,7 +17,7 @@ interface OptionRowProps {
 }
 
 export function OptionRow({
-  option: { label, description },
+  option: { label, description, leading },
   isSelected,
   onPress,
 }: OptionRowProps): ReactElement {
@@ -29,8 +30,9 @@ export function OptionRow({
       aria-label={description ? `${label}, ${description}` : label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[boxStyle, isSelected && styles.selected]}
+      style={[boxStyle, layoutStyles.row, isSelected && styles.selected]}
     >
+      {leading}
       <View style={styles.text}>
         <AppText weight="medium">{label}</AppText>
         {description && <AppText variant="caption">{description}</AppText>}

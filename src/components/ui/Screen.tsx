@@ -25,7 +25,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useIsKeyboardVisible() ? GAP : insets.bottom + GAP;
+  const paddingBottom = useIsKeyboardVisible() ? GAP : Math.max(insets.bottom, PAGE_MARGIN);
   return (
     // Android needs padding too: an edge-to-edge window is not resized for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>

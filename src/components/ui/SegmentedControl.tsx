@@ -52,7 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: RADII.control,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.segmentTrack,
   },
   segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   halfWidth: { flexBasis: '50%' },
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control - 3,
   },
   selectedThumb: {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.segmentThumb,
     boxShadow: `0 1px 3px ${colors.floatingShadow}`,
   },
 }));

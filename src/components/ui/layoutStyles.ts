@@ -21,7 +21,7 @@ export const layoutStyles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-    minHeight: 54,
+    minHeight: 50,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
   },

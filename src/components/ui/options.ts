@@ -1,9 +1,12 @@
+import type { ReactNode } from 'react';
+
 import { WEEKDAY_NAMES } from '../../constants/labels';
 
 export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  leading?: ReactNode;
 }
 
 /** The props of a control that selects one of several options. */

@@ -48,7 +48,7 @@ export function PayStubSection({
     <ListCard>
       <MenuRow
         icon="text-box-check-outline"
-        label="Check against your pay stub"
+        label="Check your pay stub"
         onPress={() => addStub(paycheck)}
       />
     </ListCard>
