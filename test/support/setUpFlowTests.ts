@@ -1,4 +1,3 @@
-import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock(
@@ -6,4 +5,14 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
-configure({ asyncUtilTimeout: 2_000 });
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date('2027-01-13T12:00:00-06:00'),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  jest.spyOn(console, 'error').mockClear();
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+});

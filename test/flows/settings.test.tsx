@@ -1,0 +1,39 @@
+import { renderApp } from '../support/appHarness';
+import { createTaxProfile } from '../support/factories';
+import { readStoredData, rejectCalls } from '../support/fakeServices';
+import { expectText, fillFields, pressControls } from '../support/interactions';
+
+test('the week start is stored', async () => {
+  const services = await renderApp();
+  await pressControls('Settings', /^Week starts on/, 'Monday');
+  expect(readStoredData(services, 'settings').weekStart).toBe(1);
+});
+
+test('Tax tables shows the year, the source of the state and the credit', async () => {
+  await renderApp({ taxProfile: createTaxProfile({ stateCode: 'CA' }) });
+  await pressControls('Settings', 'Tax tables, 2027');
+  expectText('Source: https://edd.ca.gov/siteassets/files/pdf_pub_ctr/27methb.pdf');
+  expectText(/^Adapted from US payroll tax tables by PayStub Desk/);
+});
+
+describe('"Erase all data"', () => {
+  async function eraseAllData() {
+    await pressControls('Settings', 'Erase all data');
+    await fillFields({ 'Type ERASE to confirm': 'ERASE' });
+    await pressControls('Erase');
+  }
+
+  test('removes every key and opens Onboarding', async () => {
+    const services = await renderApp();
+    await services.storage.set('shifts.corrupt', 'old text');
+    await eraseAllData();
+    expect(services.storage.values.size).toBe(0);
+    expectText('Step 1 of 2');
+  });
+
+  test('reports a failure', async () => {
+    rejectCalls((await renderApp()).storage, 'remove');
+    await eraseAllData();
+    expectText('Couldn’t erase everything — try again');
+  });
+});
