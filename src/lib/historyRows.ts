@@ -10,6 +10,9 @@ import { checkPayStubs } from '../engine/reports/payStubCheck';
 import { findPeriodStubs } from '../engine/reports/payStubMatching';
 import { estimatePeriod, type PeriodReference } from '../engine/reports/periodEstimates';
 
+/** The rows that History renders before its first layout. */
+export const HISTORY_PAGE_ROW_COUNT = 14;
+
 interface HistorySection {
   /** The payday month as `YYYY-MM`. */
   key: string;

@@ -5,7 +5,7 @@ import { MINUTES_PER_HOUR } from '../engine/dates';
 const GROUPED_NUMBER_PATTERN = /^-?[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
 const PLAIN_NUMBER_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const UNIT_PATTERNS = {
-  dollars: /\$|\/\s*(h|hr|hour)$/g,
+  dollars: /^\$|\$$|\/\s*(h|hr|hour)$/g,
   percent: /%$/,
   multiplier: /^[x×]|[x×]$/,
   minutes: /m(ins?|inutes?)?$/,

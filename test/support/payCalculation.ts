@@ -1,5 +1,7 @@
 import { createJob, createShift, createTaxProfile } from './factories';
+import { createPayCalculator } from '../../src/engine/payCalculator';
 import { calculatePayPeriods } from '../../src/engine/payPeriods';
+import { compareShifts } from '../../src/engine/shifts';
 
 /** `job`, `taxProfile` and each shift list only the fields that differ from the factory defaults. */
 export function calculatePeriods({
@@ -30,4 +32,19 @@ export function convertToCents(amount) {
 
 export function sumNumbers(numbers) {
   return numbers.reduce((total, number) => total + number, 0);
+}
+
+/** Takes complete records. */
+export function createCalculator({
+  job = createJob(),
+  shifts = [],
+  taxProfile = createTaxProfile(),
+  weekStart = 0,
+}) {
+  return createPayCalculator({
+    job,
+    sortedShifts: [...shifts].sort(compareShifts),
+    taxProfile,
+    weekStart,
+  });
 }

@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { formatDate } from '../../lib/dateFormat';
-import { groupByPaydayMonth } from '../../lib/historyRows';
+import { groupByPaydayMonth, HISTORY_PAGE_ROW_COUNT } from '../../lib/historyRows';
 import { formatCount } from '../../lib/numberFormat';
 import { selectPayStubs, selectToday } from '../../store/selectors/records';
 import { selectChartPage } from '../../store/selectors/reports';
@@ -58,7 +58,7 @@ export function HistoryList({ jobId, periods }: HistoryListProps): ReactElement 
       keyExtractor={({ calculator, dates }) => `${calculator.job.id}/${dates.start}`}
       contentContainerStyle={contentStyle}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={14}
+      initialNumToRender={HISTORY_PAGE_ROW_COUNT}
       windowSize={7}
       ListHeaderComponent={
         <>
