@@ -16,6 +16,8 @@ export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
+const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+
 function toDayNumber(date: IsoDate): number {
   // ECMAScript parses a date-only ISO string as UTC, so the result is an integer in every zone.
   return Date.parse(date) / MS_PER_DAY;
@@ -31,9 +33,13 @@ export function createDate(year: number, month: number, day: number): IsoDate {
 }
 
 export function isIsoDate(value: unknown): value is IsoDate {
-  if (typeof value !== 'string' || !isInRange(value, SUPPORTED_DATES)) return false;
-  const timestamp = Date.parse(value);
-  return !Number.isNaN(timestamp) && formatUtcDate(timestamp) === value;
+  return (
+    typeof value === 'string' &&
+    ISO_DATE_PATTERN.test(value) &&
+    isInRange(value, SUPPORTED_DATES) &&
+    // An impossible date parses to NaN or carries over into the next month.
+    new Date(value).getUTCDate() === getDayOfMonth(value)
+  );
 }
 
 export function getYear(date: IsoDate): number {

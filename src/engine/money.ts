@@ -14,7 +14,12 @@ export function floorAtZero(amount: Decimal): Decimal {
 }
 
 export function sumAmounts(amounts: readonly Decimal.Value[]): Decimal {
-  return amounts.reduce<Decimal>((total, amount) => total.plus(amount), ZERO);
+  let total = ZERO;
+  for (const amount of amounts) {
+    // Most optional amounts are zero, and each decimal addition allocates several objects.
+    if (amount !== '0' && amount !== ZERO) total = total.plus(amount);
+  }
+  return total;
 }
 
 /** Returns `percent` percent of `amount`, rounded to cents. */
