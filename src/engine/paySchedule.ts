@@ -9,7 +9,7 @@ import {
 import type { JobTerms, PayFrequency } from './records';
 import { getTermsOnDate, type Versioned } from './versions';
 
-export type PaySchedule = Pick<JobTerms, 'payFrequency' | 'anchorDate' | 'paydayOffsetDays'>;
+type PaySchedule = Pick<JobTerms, 'payFrequency' | 'anchorDate' | 'paydayOffsetDays'>;
 
 export interface PeriodDates extends DateRange {
   payday: IsoDate;

@@ -2,7 +2,7 @@ import { getWeekRange, type DateRange, type IsoDate } from './dates';
 import { getJobTerms } from './jobs';
 import type { Job, Shift } from './records';
 
-export interface Workweek extends DateRange {
+interface Workweek extends DateRange {
   shifts: Shift[];
 }
 

@@ -17,7 +17,7 @@ const UNIT_DURATION_PATTERN = /^(?:(\d+)\s*h(?:rs?|ours?)?[\s,]*)?(\d+)\s*(?:m(?
 
 export type NumberUnit = keyof typeof UNIT_PATTERNS;
 
-export type DurationResult = { minutes: number } | { error: 'unrecognized' | 'minutesOutOfRange' };
+type DurationResult = { minutes: number } | { error: 'unrecognized' | 'minutesOutOfRange' };
 
 function normalizeInput(text: string): string {
   return text.normalize('NFKC').replace(/[−–]/g, '-').trim().toLowerCase();

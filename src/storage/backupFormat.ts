@@ -17,7 +17,7 @@ export interface Backup {
   data: AppData;
 }
 
-export type BackupDefect = 'empty' | 'foreign' | 'malformed' | CollectionKey;
+type BackupDefect = 'empty' | 'foreign' | 'malformed' | CollectionKey;
 
 export class InvalidBackupError extends Error {
   readonly defect: BackupDefect;

@@ -26,7 +26,7 @@ export function isNonEmptyString(value: unknown): value is string {
   return typeof value === 'string' && value !== '';
 }
 
-export function isIntegerInRange(value: unknown, min: number, max: number): value is number {
+function isIntegerInRange(value: unknown, min: number, max: number): value is number {
   return typeof value === 'number' && value % 1 === 0 && min <= value && value <= max;
 }
 

@@ -59,7 +59,7 @@ export const jobArbitrary = createVersionedArbitrary({
   ...terms,
 }));
 
-export const taxProfileArbitrary = createVersionedArbitrary({
+const taxProfileArbitrary = createVersionedArbitrary({
   filingStatus: fc.constantFrom('single', 'marriedFilingJointly', 'headOfHousehold'),
   stateCode: fc.option(fc.constantFrom(...Object.keys(taxTable.states))),
   stateRateOverride: fc.option(createOptionalAmountArbitrary(2_000), { freq: 2 }),
@@ -93,7 +93,7 @@ const shiftFieldsArbitrary = createRecordArbitrary(
   Object.keys(requiredShiftFields)
 );
 
-export const shiftsArbitrary = fc
+const shiftsArbitrary = fc
   .array(shiftFieldsArbitrary, { maxLength: 60, size: 'max' })
   .map((shifts) =>
     shifts.map((shift, index) => ({

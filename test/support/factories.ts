@@ -61,7 +61,7 @@ export function createPayStub(overrides = {}) {
   };
 }
 
-export function createSettings(overrides = {}) {
+function createSettings(overrides = {}) {
   return {
     lockType: 'none',
     weekStart: 0,

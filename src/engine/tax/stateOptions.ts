@@ -4,7 +4,7 @@ import { getStateEdition, getStateSchedule, getTaxTable } from './taxTables';
 import type { StateSchedule } from './types';
 
 /** The tax profile inputs that a state's formula uses. */
-export interface StateOptions {
+interface StateOptions {
   usesAllowances: boolean;
   defaultAllowances: number;
   usesSpouseWorks: boolean;
