@@ -11,9 +11,10 @@ import {
   type SecretType,
   type Settings,
 } from '../src/storage/appData';
+import { serializeAppData } from '../src/storage/collectionStorage';
 import type { KeyValueStore } from '../src/storage/keyValueStore';
 import { LOCK_RECORD_KEY } from '../src/storage/lockRecord';
-import { createMemoryStore, serializeAppData } from '../test/support/memoryStore';
+import { createMemoryStore } from '../test/support/memoryStore';
 
 type CreateScenario = (today: IsoDate, now: number) => Partial<Services>;
 

@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -8,8 +8,8 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { ThemeProvider } from './components/app/ThemeProvider';
 import { DialogProvider } from './components/ui/DialogProvider';
-import { ChangedFormsContext } from './hooks/useChangedForms';
 import { ServicesContext } from './hooks/useServices';
+import { UnfinishedTasksContext } from './hooks/useUnfinishedTasks';
 import { AppNavigation } from './navigation/AppNavigation';
 import { LaunchGate } from './navigation/LaunchGate';
 import { LockGate } from './navigation/LockGate';
@@ -36,18 +36,19 @@ function AppContent(): ReactElement {
 /** Call at module scope in an entry point, so that the splash screen is held before it can hide. */
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
-  const store = createAppStore(services);
-  const changedForms = new Set<string>();
 
   return function App(): ReactElement {
+    // Android can remount the root in a surviving JS runtime, and a new store starts locked.
+    const [store] = useState(() => createAppStore(services));
+    const [unfinishedTasks] = useState(() => new Set<symbol>());
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <ServicesContext value={services}>
             <StoreProvider store={store}>
-              <ChangedFormsContext value={changedForms}>
+              <UnfinishedTasksContext value={unfinishedTasks}>
                 <AppContent />
-              </ChangedFormsContext>
+              </UnfinishedTasksContext>
             </StoreProvider>
           </ServicesContext>
         </SafeAreaProvider>

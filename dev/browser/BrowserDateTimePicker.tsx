@@ -1,14 +1,15 @@
-import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
 import { useRef, type ReactElement } from 'react';
 
 import { Button } from '../../src/components/ui/Button';
 import { Sheet } from '../../src/components/ui/Sheet';
 import { FONT_FAMILIES, RADII } from '../../src/constants/theme';
+import { getLocalDate } from '../../src/engine/localTime';
 import { useTheme } from '../../src/hooks/useTheme';
 import type { DateTimePickerProps } from '../../src/services/types';
 
-const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+function formatInputValue(mode: DateTimePickerProps['mode'], value: Date): string {
+  return mode === 'date' ? getLocalDate(value.getTime()) : value.toISOString().slice(11, 16);
+}
 
 export function BrowserDateTimePicker({
   mode,
@@ -20,11 +21,11 @@ export function BrowserDateTimePicker({
 }: DateTimePickerProps): ReactElement {
   const { colors, scheme } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
-  const pattern = INPUT_PATTERNS[mode];
 
   function confirmValue(): void {
-    if (inputRef.current?.reportValidity())
-      onClose(parse(inputRef.current.value, pattern, initialValue));
+    if (!inputRef.current?.reportValidity()) return;
+    const text = inputRef.current.value;
+    onClose(new Date(mode === 'date' ? `${text}T12:00` : `1970-01-01T${text}Z`));
   }
 
   return (
@@ -38,9 +39,9 @@ export function BrowserDateTimePicker({
         type={mode}
         required
         aria-label={title}
-        defaultValue={format(initialValue, pattern)}
-        min={minimumDate && format(minimumDate, pattern)}
-        max={maximumDate && format(maximumDate, pattern)}
+        defaultValue={formatInputValue(mode, initialValue)}
+        min={minimumDate && formatInputValue(mode, minimumDate)}
+        max={maximumDate && formatInputValue(mode, maximumDate)}
         onKeyDown={(event) => event.key === 'Enter' && confirmValue()}
         style={{
           padding: 16,

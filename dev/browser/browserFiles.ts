@@ -16,7 +16,11 @@ function pickFile(): Promise<PickedFile | null> {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.item(0);
-      resolve(file ? { byteCount: file.size, readText: () => file.text() } : null);
+      resolve(
+        file
+          ? { byteCount: file.size, readText: () => file.text(), releaseFile: () => undefined }
+          : null
+      );
     });
     input.click();
   });

@@ -51,6 +51,7 @@ export function createBrowserServices(): Services {
     files: browserFiles,
     DateTimePicker: BrowserDateTimePicker,
     getTimestamp,
+    screenReader: { announceMessage: () => undefined, moveFocus: () => undefined },
     playHaptic: () => undefined,
     interceptBack: createBackInterceptor(),
     ...(scenarioName !== null && createScenarioServices(scenarioName, getTimestamp())),

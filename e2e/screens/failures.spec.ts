@@ -31,7 +31,7 @@ test('failed saves', async ({ app, inspectState }) => {
     'Save a timesheet',
     'Save shifts'
   );
-  await inspectState('timesheet-save-failed', "Couldn't save");
+  await inspectState('timesheet-save-failed', 'Couldn’t save the file');
 });
 
 test.describe(() => {

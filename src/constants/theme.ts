@@ -82,7 +82,7 @@ export const CARD_PADDING = 14;
 export const MIN_TOUCH_SIZE = 44;
 export const FIELD_HEIGHT = 48;
 export const SHORT_SCREEN_HEIGHT = 700;
-export const RADII = { control: 12, card: 16, overlay: 24 };
+export const RADII = { control: 12, card: 16, page: 20, overlay: 24 };
 
 export const MAX_FONT_SCALE = 2;
 
@@ -107,7 +107,9 @@ export const TEXT_VARIANTS = {
   heading: { fontFamily: extrabold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   title: { fontFamily: bold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },
+  compact: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
   secondary: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
+  micro: { fontFamily: bold, fontSize: 10, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;

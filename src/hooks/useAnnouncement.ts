@@ -1,13 +1,13 @@
-import { createContext, useContext, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useEffect } from 'react';
 
-/** False for the content behind the Lock screen. */
-export const AnnouncementsEnabledContext = createContext(true);
+import { useIsBehindLock } from './useIsBehindLock';
+import { useServices } from './useServices';
 
 /** Has the screen reader speak `message` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
-  const isEnabled = useContext(AnnouncementsEnabledContext);
+  const { screenReader } = useServices();
+  const isBehindLock = useIsBehindLock();
   useEffect(() => {
-    if (message && isEnabled) AccessibilityInfo.announceForAccessibility(message);
-  }, [message, isEnabled]);
+    if (message && !isBehindLock) screenReader.announceMessage(message);
+  }, [message, isBehindLock, screenReader]);
 }

@@ -2,12 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from './useServices';
 
-/** Handles the system Back action, instead of the navigator, while `isEnabled`. */
-export function useBackInterceptor(onBack: () => void, isEnabled = true): void {
+/** Handles the system Back action, instead of the navigator, while the component is mounted. */
+export function useBackInterceptor(onBack: () => void): void {
   const { interceptBack } = useServices();
   const handleBack = useEffectEvent(onBack);
-  useEffect(
-    () => (isEnabled ? interceptBack(() => handleBack()) : undefined),
-    [interceptBack, isEnabled]
-  );
+  useEffect(() => interceptBack(() => handleBack()), [interceptBack]);
 }

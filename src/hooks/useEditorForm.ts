@@ -2,9 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { FormikProps, FormikValues } from 'formik';
 import { useRef } from 'react';
 
-import { useRegisterChangedForm } from './useChangedForms';
 import { useDialogs } from './useDialogs';
 import { useModelForm } from './useModelForm';
+import { useRegisterChangedForm } from './useUnfinishedTasks';
 import { DISCARD_CONFIRMATION } from '../components/form/discardConfirmation';
 import type { FormDefinition } from '../forms/formDefinition';
 

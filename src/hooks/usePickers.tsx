@@ -1,11 +1,18 @@
 import { useDialogs } from './useDialogs';
 import { useServices } from './useServices';
-import { isIsoDate, SUPPORTED_DATES, type DateRange, type IsoDate } from '../engine/dates';
-import { createLocalInstant, getLocalDate, getLocalMinuteOfDay } from '../engine/localTime';
+import {
+  isIsoDate,
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
+  SUPPORTED_DATES,
+  type DateRange,
+  type IsoDate,
+} from '../engine/dates';
+import { createLocalInstant, getLocalDate } from '../engine/localTime';
 import type { DateTimePickerProps } from '../services/types';
 
-/** A date without a daylight saving transition, on which every clock time exists. */
-const TIME_PICKER_DATE = '2021-06-15';
+/** Any UTC midnight serves, because only the time of day is used. */
+const TIME_PICKER_MIDNIGHT = Date.UTC(2021, 5, 15);
 
 /** Both functions resolve to null when the user cancels. */
 interface Pickers {
@@ -34,9 +41,9 @@ export function usePickers(): Pickers {
       return isIsoDate(date) ? date : null;
     },
     async pickTime(title, initialMinute) {
-      const initialValue = createLocalInstant(TIME_PICKER_DATE, initialMinute);
+      const initialValue = new Date(TIME_PICKER_MIDNIGHT + initialMinute * MS_PER_MINUTE);
       const value = await openPicker({ mode: 'time', title, initialValue });
-      return value && getLocalMinuteOfDay(value.getTime());
+      return value && value.getUTCHours() * MINUTES_PER_HOUR + value.getUTCMinutes();
     },
   };
 }

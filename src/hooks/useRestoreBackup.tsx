@@ -1,18 +1,21 @@
 import { useAppStore } from './useAppStore';
 import { useDialogs } from './useDialogs';
 import { useSave } from './useSave';
+import { useRunAsUnfinishedTask } from './useUnfinishedTasks';
 import { RestoreComparison } from '../components/settings/RestoreComparison';
 import { describeBackupError } from '../lib/backupErrors';
 import { formatDate } from '../lib/dateFormat';
-import { readBackupFile, restoreBackup, type RestorableBackup } from '../store/thunks/backup';
+import type { Backup } from '../storage/backupFormat';
+import { readBackupFile, restoreBackup } from '../store/thunks/backup';
 
 /** Returns a function that picks a backup file, validates it, asks and then restores it. */
 export function useRestoreBackup(): () => Promise<void> {
   const store = useAppStore();
   const runSave = useSave();
+  const runAsUnfinishedTask = useRunAsUnfinishedTask();
   const { requestConfirmation, showMessage, showToast } = useDialogs();
 
-  async function pickBackup(): Promise<RestorableBackup | null> {
+  async function pickBackup(): Promise<Backup | null> {
     try {
       return await store.dispatch(readBackupFile());
     } catch (error) {
@@ -26,21 +29,23 @@ export function useRestoreBackup(): () => Promise<void> {
     }
   }
 
-  return async () => {
+  async function pickAndRestoreBackup(): Promise<void> {
     const backup = await pickBackup();
     if (!backup) return;
     const currentData = store.getState().data;
-    const replacesJobs = currentData.jobs.length > 0;
+    const replacesRecords = currentData.jobs.length + currentData.shifts.length > 0;
     const isConfirmed = await requestConfirmation({
       icon: 'backup-restore',
-      tone: replacesJobs ? 'error' : 'primary',
+      tone: replacesRecords ? 'error' : 'primary',
       title: `Restore the backup of ${formatDate(backup.date, 'monthDayYear')}?`,
       message:
         'It replaces the jobs, shifts, pay stubs and tax profile on this phone. Your app lock stays as it is.',
-      confirmLabel: replacesJobs ? 'Replace' : 'Restore',
+      confirmLabel: replacesRecords ? 'Replace' : 'Restore',
       children: <RestoreComparison backupData={backup.data} currentData={currentData} />,
     });
     if (isConfirmed && (await runSave(restoreBackup(backup))).isSaved)
       showToast({ message: 'Backup restored' });
-  };
+  }
+
+  return () => runAsUnfinishedTask(pickAndRestoreBackup);
 }

@@ -11,10 +11,10 @@ import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './types';
 import { THEMES, type Theme } from '../constants/theme';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useChangedForms } from '../hooks/useChangedForms';
 import { useCorruptDataNotice } from '../hooks/useCorruptDataNotice';
 import { useDialogs } from '../hooks/useDialogs';
 import { useTheme } from '../hooks/useTheme';
+import { useUnfinishedTasks } from '../hooks/useUnfinishedTasks';
 import { selectIsLocked } from '../store/selectors/lock';
 import { selectIsOnboarded } from '../store/selectors/records';
 
@@ -31,16 +31,16 @@ export function AppNavigation(): ReactElement {
   const { scheme } = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const { closeAllOverlays } = useDialogs();
-  const changedForms = useChangedForms();
+  const unfinishedTasks = useUnfinishedTasks();
   const isLocked = useAppSelector(selectIsLocked);
   const isOnboarded = useAppSelector(selectIsOnboarded);
 
   // Resetting while still hidden makes unlocking open on Home without a visible transition.
   useEffect(() => {
-    if (!isLocked || !isOnboarded || changedForms.size > 0 || !navigationRef.isReady()) return;
+    if (!isLocked || !isOnboarded || unfinishedTasks.size > 0 || !navigationRef.isReady()) return;
     closeAllOverlays();
     navigationRef.resetRoot({ index: 0, routes: [{ name: 'Tabs' }] });
-  }, [isLocked, isOnboarded, changedForms, closeAllOverlays, navigationRef]);
+  }, [isLocked, isOnboarded, unfinishedTasks, closeAllOverlays, navigationRef]);
 
   // An erase from the Lock screen must also remove a sheet that was kept open behind it.
   useEffect(() => {

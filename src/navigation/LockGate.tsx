@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { PrivacyCover } from '../components/lock/PrivacyCover';
 import { DialogProvider } from '../components/ui/DialogProvider';
 import { layoutStyles } from '../components/ui/layoutStyles';
-import { AnnouncementsEnabledContext } from '../hooks/useAnnouncement';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useAutoLock } from '../hooks/useAutoLock';
+import { BehindLockContext } from '../hooks/useIsBehindLock';
 import { LockScreen } from '../screens/LockScreen';
 import { selectHasLock, selectIsLocked } from '../store/selectors/lock';
 
@@ -22,7 +22,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
         aria-hidden={isLocked}
         style={[layoutStyles.fill, isLocked && styles.hidden]}
       >
-        <AnnouncementsEnabledContext value={!isLocked}>{children}</AnnouncementsEnabledContext>
+        <BehindLockContext value={isLocked}>{children}</BehindLockContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { TabBarBackdrop } from './TabBarBackdrop';
 import type { TabParamList } from './types';
 import { AppText } from '../components/ui/AppText';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
-import { CONSTRAINED_FONT_SCALE, GAP, PAGE_MARGIN, RADII } from '../constants/theme';
+import { GAP, PAGE_MARGIN, RADII } from '../constants/theme';
 import { useShiftNavigation } from '../hooks/useShiftNavigation';
 import { createThemedStyles } from '../hooks/useTheme';
 
@@ -19,6 +19,9 @@ const TAB_ICONS: Record<TabName, { active: IconName; inactive: IconName }> = {
   History: { active: 'receipt-text', inactive: 'receipt-text-outline' },
   Settings: { active: 'cog', inactive: 'cog-outline' },
 };
+
+/** iOS maps the `tab` role to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const BUTTON_OVERHANG = 20;
 
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     const color = isActive ? 'primary' : 'textSecondary';
     return (
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-label={name}
         aria-selected={isActive}
         onPress={() => navigation.navigate(name)}
@@ -45,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          isScaleLimited
         >
           {name}
         </AppText>
@@ -65,7 +68,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <View style={styles.addButton}>
           <Icon name="plus" size={28} color="onPrimary" />
         </View>
-        <AppText variant="label" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+        <AppText variant="label" isScaleLimited>
           Shift
         </AppText>
       </Touchable>

@@ -1,11 +1,15 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { AppState, Platform, StyleSheet } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from './types';
 import { Button } from '../components/ui/Button';
 import { Sheet } from '../components/ui/Sheet';
+import { useAppStateListener } from '../hooks/useAppStateListener';
 import { useTheme } from '../hooks/useTheme';
+
+/** Hermes caches the time zone at startup, so after travel it can differ from the native picker's. */
+const TIME_ZONE_NAMES = { date: undefined, time: 'UTC' };
 
 function AndroidPickerDialog({
   mode,
@@ -18,22 +22,22 @@ function AndroidPickerDialog({
   const confirmValue = useCallback((_event: unknown, value: Date) => onClose(value), [onClose]);
   const cancelPicker = useCallback(() => onClose(null), [onClose]);
 
-  // A native dialog draws above the Lock screen, so it must not survive the background.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') cancelPicker();
-    });
-    return () => subscription.remove();
-  }, [cancelPicker]);
+  // A native dialog draws above the Lock screen, so it closes on a return to the foreground.
+  // Android can refuse to dismiss it earlier, once the activity has saved its state.
+  useAppStateListener((appState) => {
+    if (appState === 'active') cancelPicker();
+  });
 
   return (
     <NativeDateTimePicker
       mode={mode}
+      timeZoneName={TIME_ZONE_NAMES[mode]}
       value={initialValue}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       onValueChange={confirmValue}
       onDismiss={cancelPicker}
+      onError={cancelPicker}
     />
   );
 }
@@ -56,6 +60,7 @@ function IosPickerSheet({
     >
       <NativeDateTimePicker
         mode={mode}
+        timeZoneName={TIME_ZONE_NAMES[mode]}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={value}
         minimumDate={minimumDate}

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Crypto from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as SecureStore from 'expo-secure-store';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFiles } from './deviceFiles';
@@ -55,6 +55,11 @@ export const deviceServices: Services = {
   generateId: () => convertToRandomText(Crypto.getRandomValues(new Uint8Array(ID_LENGTH))),
   getTimestamp: () => Date.now(),
   getMonotonicTime: () => performance.now(),
+  screenReader: {
+    announceMessage: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+    moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  },
   playHaptic,
   interceptBack,
 };

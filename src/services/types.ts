@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 import type { KeyValueStore } from '../storage/keyValueStore';
 
 export interface DateTimePickerProps {
+  /** A date is exchanged as local noon. A time is exchanged as the UTC fields of a `Date`. */
   mode: 'date' | 'time';
   title: string;
   initialValue: Date;
@@ -21,6 +23,8 @@ export interface TextFile {
 export interface PickedFile {
   byteCount: number;
   readText(): Promise<string>;
+  /** Deletes any temporary copy that the picker made. */
+  releaseFile(): void;
 }
 
 export interface FileService {
@@ -44,7 +48,8 @@ export interface Services {
   getTimestamp(): number;
   /** Milliseconds from a clock that the user cannot set. It can pause while the device sleeps. */
   getMonotonicTime(): number;
+  screenReader: { announceMessage(message: string): void; moveFocus(view: View): void };
   playHaptic(type: 'success' | 'error'): void;
-  /** Consumes the system Back action until the returned function is called. The newest listener wins. */
+  /** Consumes the system Back action until the returned function is called. Only the newest listener runs. */
   interceptBack(listener: () => void): () => void;
 }

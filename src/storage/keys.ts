@@ -17,6 +17,7 @@ export type StorageKey = CollectionKey | typeof PENDING_RESTORE_KEY;
 
 export const STORAGE_KEYS: readonly StorageKey[] = [PENDING_RESTORE_KEY, ...COLLECTION_KEYS];
 
-export function getCorruptCopyKey(key: StorageKey): string {
-  return `${key}.corrupt`;
+/** The first corrupt text of a key is kept until an erase; a later one replaces only the second copy. */
+export function getCorruptCopyKeys(key: StorageKey): [firstCopyKey: string, latestCopyKey: string] {
+  return [`${key}.corrupt`, `${key}.corrupt.latest`];
 }

@@ -2,7 +2,7 @@ import { EMPTY_APP_DATA, type AppData } from './appData';
 import { getRestoredData, InvalidBackupError, parseBackup, type Backup } from './backupFormat';
 import { parseCollection } from './collectionStorage';
 import {
-  getCorruptCopyKey,
+  getCorruptCopyKeys,
   PENDING_RESTORE_KEY,
   STORAGE_KEYS,
   type CollectionKey,
@@ -15,22 +15,18 @@ interface LoadResult {
   hasStoredKeys: boolean;
   /** True when `data` comes from a committed restore whose writes are incomplete. */
   isRestorePending: boolean;
-  /** The corrupt keys that no earlier launch has reported. */
-  newlyCorruptKeys: StorageKey[];
+  corruptKeys: StorageKey[];
 }
 
-/** Returns the keys whose text had no copy yet. */
-async function copyCorruptTexts(
+async function copyCorruptText(
   storage: KeyValueStore,
-  corruptTexts: Map<StorageKey, string>
-): Promise<StorageKey[]> {
-  const copiedKeys: StorageKey[] = [];
-  for (const [key, text] of corruptTexts) {
-    if ((await storage.get(getCorruptCopyKey(key))) === text) continue;
-    await storage.set(getCorruptCopyKey(key), text);
-    copiedKeys.push(key);
-  }
-  return copiedKeys;
+  key: StorageKey,
+  text: string
+): Promise<void> {
+  const [firstCopyKey, latestCopyKey] = getCorruptCopyKeys(key);
+  const firstCopy = await storage.get(firstCopyKey);
+  if (firstCopy !== text)
+    await storage.set(firstCopy === null ? firstCopyKey : latestCopyKey, text);
 }
 
 /** Rejects when a key is unreadable, has a newer version, or is corrupt and cannot be copied. */
@@ -66,10 +62,11 @@ export async function loadAppData(storage: KeyValueStore): Promise<LoadResult> {
     settings: readCollection('settings'),
   };
   const pendingBackup = readPendingBackup();
+  for (const [key, text] of corruptTexts) await copyCorruptText(storage, key, text);
   return {
     data: pendingBackup ? getRestoredData(pendingBackup, storedData.settings.lockType) : storedData,
     hasStoredKeys: texts.some((text) => text !== null),
     isRestorePending: pendingBackup !== null,
-    newlyCorruptKeys: await copyCorruptTexts(storage, corruptTexts),
+    corruptKeys: [...corruptTexts.keys()],
   };
 }

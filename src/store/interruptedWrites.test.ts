@@ -56,27 +56,36 @@ function interceptWrites(services, beforeWrite) {
   };
 }
 
-/** The last outcome is that of the run in which no write was rejected. */
-async function collectOutcomes(isRejected, runOperation, lockType) {
-  const outcomes = [];
+async function runThenRestart(runOperation, lockType, shouldRejectWrite) {
+  const services = createServices(lockType);
   let writeCount = 0;
-  for (let failureIndex = 0; failureIndex <= writeCount; failureIndex++) {
-    writeCount = 0;
-    const services = createServices(lockType);
-    const store = await launchStore(
-      interceptWrites(services, async () => {
-        if (isRejected(writeCount++, failureIndex))
-          throw new Error(`The test rejects write ${failureIndex}`);
-      })
+  const store = await launchStore(
+    interceptWrites(services, async () => {
+      const writeIndex = writeCount++;
+      if (shouldRejectWrite(writeIndex)) throw new Error(`The test rejects write ${writeIndex}`);
+    })
+  );
+  const [{ status }] = await Promise.allSettled([runOperation(store, services)]);
+  return {
+    writeCount,
+    isConfirmed: status === 'fulfilled',
+    restartedStore: await launchStore(services),
+    services,
+  };
+}
+
+/** Returns the outcome of an uninterrupted run, then one for each of its writes. */
+async function collectOutcomes(isRejected, runOperation, lockType) {
+  const uninterrupted = await runThenRestart(runOperation, lockType, () => false);
+  if (!uninterrupted.isConfirmed) throw new Error('runOperation rejected without a rejected write');
+  const outcomes = [uninterrupted];
+  for (let failureIndex = 0; failureIndex < uninterrupted.writeCount; failureIndex++) {
+    outcomes.push(
+      await runThenRestart(runOperation, lockType, (writeIndex) =>
+        isRejected(writeIndex, failureIndex)
+      )
     );
-    const [{ status }] = await Promise.allSettled([runOperation(store, services)]);
-    outcomes.push({
-      isConfirmed: status === 'fulfilled',
-      restartedStore: await launchStore(services),
-      services,
-    });
   }
-  expect(outcomes.length).toBeGreaterThan(1);
   return outcomes;
 }
 

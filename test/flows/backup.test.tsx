@@ -28,7 +28,7 @@ test('a canceled directory picker records no backup', async () => {
 test('a restore shows what the file holds and what it replaces', async () => {
   await openBackupScreen();
   await pressControls('Restore from a backup');
-  expectText('2 jobs · 2 shifts · 1 pay stub');
+  expectText('2 jobs · 2 shifts · 1 pay stub · 1 running shift');
   expectText('1 job · 1 shift');
 });
 

@@ -28,15 +28,16 @@ describe('corrupt shifts', () => {
     const services = await renderAppWithServices(
       createFakeServices({ data: createAppData(), rawValues: { shifts: '{"ver' } })
     );
-    expectText(NOTICE_TEXT);
+    await pressControls('OK');
     await restartApp(services);
     expectNoText(NOTICE_TEXT);
   });
 
-  test('are reported after unlocking', async () => {
+  test('are reported after unlocking, even when an earlier launch stayed locked', async () => {
     const services = createLockedServices();
     await services.storage.set('shifts', '{"ver');
     await renderAppWithServices(services);
+    await restartApp(services);
     await enterPin(TEST_PIN);
     expectText(NOTICE_TEXT);
   });

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
 
+import backupFixture from '../fixtures/backup-v1.json';
 import {
   advanceTime,
   createLockedServices,
+  remountApp,
   renderApp,
   renderAppWithServices,
   restartApp,
@@ -49,11 +51,42 @@ describe('at launch', () => {
     expect(screen.queryAllByText(/\$/)).toEqual([]);
   });
 
-  test('a wrong PIN gets a message and a haptic', async () => {
-    const services = await renderAppWithServices(createServices());
+  test('every control behind the lock is disabled', async () => {
+    await renderAppWithServices(createServices());
+    expect(screen.getByLabelText('Settings', { includeHiddenElements: true })).toBeDisabled();
+  });
+
+  test('a wrong PIN gets a message', async () => {
+    await renderAppWithServices(createServices());
     await enterPin('9999');
     expectText('Wrong PIN. Try again.');
+  });
+
+  test('a wrong PIN plays a haptic', async () => {
+    const services = await renderAppWithServices(createServices());
+    await enterPin('9999');
     expect(services.playHaptic).toHaveBeenCalledWith('error');
+  });
+
+  test.each([
+    [false, 1],
+    [true, 0],
+  ])(
+    'with Reduce Motion %p, a wrong PIN starts %i shakes',
+    async (isMotionReduced, expectedCount) => {
+      await renderAppWithServices(createServices());
+      AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(isMotionReduced);
+      const sequenceSpy = jest.spyOn(Animated, 'sequence').mockClear();
+      await enterPin('9999');
+      expect(sequenceSpy).toHaveBeenCalledTimes(expectedCount);
+    }
+  );
+
+  test('typed digits are cleared in the background', async () => {
+    await renderAppWithServices(createServices());
+    await pressControls(...TEST_PIN);
+    await suspendApp(1_000);
+    expectLabels('0 digits entered');
   });
 
   test('a lockout countdown continues after a restart', async () => {
@@ -116,14 +149,38 @@ describe('returning from the background', () => {
   });
 });
 
-describe('the app switcher', () => {
-  test('sees a cover while a lock is set', async () => {
+test('a root that remounts in the same runtime starts locked', async () => {
+  await renderUnlockedApp();
+  await remountApp();
+  expectText(LOCK_TITLE);
+});
+
+describe('a file picker that outlasts the auto-lock timeout', () => {
+  test('keeps the restore confirmation', async () => {
+    (await renderUnlockedApp()).files.pickedText = JSON.stringify(backupFixture);
+    await pressControls('Settings', /^Backup and restore/, 'Restore from a backup');
+    await suspendApp(70_000);
+    await enterPin(TEST_PIN);
+    expectText(/^Restore the backup of/);
+  });
+
+  test('keeps the report of a failed backup', async () => {
+    rejectCalls((await renderUnlockedApp()).files, 'saveFile');
+    await pressControls('Settings', /^Backup and restore/, 'Save a backup');
+    await suspendApp(70_000);
+    await enterPin(TEST_PIN);
+    expectText('Couldn’t save the file');
+  });
+});
+
+describe('an inactive app', () => {
+  test('renders PrivacyCover while a lock is set', async () => {
     await renderUnlockedApp();
     await setAppState('inactive');
     expectLabels('Shiftworth is hidden');
   });
 
-  test('sees no cover without a lock', async () => {
+  test('renders no PrivacyCover without a lock', async () => {
     await renderApp();
     await setAppState('inactive');
     expect(screen.queryByLabelText('Shiftworth is hidden')).toBeNull();
@@ -142,10 +199,15 @@ describe('a forgotten PIN', () => {
     expect(getControl('Erase')).toBeDisabled();
   });
 
-  test('erasing empties both stores and opens Onboarding', async () => {
+  test('erasing empties storage and secure storage', async () => {
     await fillFields({ 'Type ERASE to confirm': 'erase ' });
     await pressControls('Erase');
     expect([...services.storage.values, ...services.secureStorage.values]).toEqual([]);
+  });
+
+  test('erasing opens Onboarding', async () => {
+    await fillFields({ 'Type ERASE to confirm': 'ERASE' });
+    await pressControls('Erase');
     expectText('Step 1 of 2');
   });
 });

@@ -114,9 +114,9 @@ describe('CSV files', () => {
     expect(listFirstColumn(services)).toEqual(expectedDates);
   });
 
-  test('a failed write shows the toast', async () => {
+  test('a failed write is reported', async () => {
     rejectCalls((await renderApp(TWO_JOB_DATA)).files, 'saveFile');
     await pressControls(/^Next paycheck/, 'Save a timesheet');
-    expectText("Couldn't save — try again");
+    expectText('Couldn’t save the file');
   });
 });

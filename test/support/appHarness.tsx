@@ -7,11 +7,12 @@ import { createApp } from '../../src/App';
 
 const appStateListeners = new Set();
 const backListeners = new Set();
+let App;
 
 /** Takes `YYYY-MM-DD` or `HH:mm` as text. */
 function FakeDateTimePicker({ mode, onClose }) {
   function confirmText(text) {
-    onClose(new Date(mode === 'date' ? `${text}T12:00` : `2027-01-01T${text}`));
+    onClose(new Date(mode === 'date' ? `${text}T12:00` : `2027-01-01T${text}Z`));
   }
   return <TextInput aria-label="Picker value" onChangeText={confirmText} />;
 }
@@ -26,7 +27,7 @@ export async function renderAppWithServices(services) {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
-  const App = createApp({ DateTimePicker: FakeDateTimePicker, interceptBack, ...services });
+  App = createApp({ DateTimePicker: FakeDateTimePicker, interceptBack, ...services });
   render(<App />);
   await advanceTime(0);
   return services;
@@ -50,6 +51,13 @@ export function createLockedServices(overrides) {
 export function restartApp(services) {
   screen.unmount();
   return renderAppWithServices(services);
+}
+
+/** Mounts the same root component again, as Android does when it recreates the activity. */
+export async function remountApp() {
+  screen.unmount();
+  render(<App />);
+  await advanceTime(0);
 }
 
 export function advanceTime(durationMs) {

@@ -35,7 +35,9 @@ export function createFakeServices({ data = {}, rawValues = {}, lockRecord } = {
     saveFile: async (file) => files.savedFiles.push(file) > 0,
     pickFile: async () => {
       const text = files.pickedText;
-      return text === null ? null : { byteCount: text.length, readText: async () => text };
+      return text === null
+        ? null
+        : { byteCount: text.length, readText: async () => text, releaseFile: jest.fn() };
     },
   };
   return {
@@ -47,6 +49,7 @@ export function createFakeServices({ data = {}, rawValues = {}, lockRecord } = {
     generateId: () => randomUUID(),
     getTimestamp: () => Date.now(),
     getMonotonicTime: () => performance.now(),
+    screenReader: { announceMessage: jest.fn(), moveFocus: jest.fn() },
     playHaptic: jest.fn(),
   };
 }

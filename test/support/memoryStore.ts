@@ -1,6 +1,3 @@
-import type { AppData } from '../../src/storage/appData';
-import { serializeCollection } from '../../src/storage/collectionStorage';
-import { COLLECTION_KEYS } from '../../src/storage/keys';
 import type { KeyValueStore } from '../../src/storage/keyValueStore';
 
 // The tests, the dev scenarios and the benchmark share this module.
@@ -17,10 +14,4 @@ export function createMemoryStore(initialValues: Record<string, string> = {}): M
     set: async (key, value) => void values.set(key, value),
     remove: async (key) => void values.delete(key),
   };
-}
-
-export function serializeAppData(data: AppData): Record<string, string> {
-  return Object.fromEntries(
-    COLLECTION_KEYS.map((key) => [key, serializeCollection(key, data[key])])
-  );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { HoursPill } from './HoursPill';
 import { PaydayMarker } from './PaydayMarker';
 import { getJobColorPair } from '../../constants/dataColors';
-import { CONSTRAINED_FONT_SCALE, MIN_TOUCH_SIZE } from '../../constants/theme';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { groupByKey } from '../../engine/collections';
 import { getDayOfMonth, type IsoDate } from '../../engine/dates';
 import type { Job, Shift } from '../../engine/records';
@@ -65,7 +65,7 @@ export function DayCell({
             variant="secondary"
             weight="semibold"
             color={isToday ? 'onPrimary' : 'text'}
-            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+            isScaleLimited
           >
             {getDayOfMonth(date)}
           </AppText>
@@ -81,7 +81,7 @@ export function DayCell({
         />
       ))}
       {totals.length > MAX_PILL_COUNT && (
-        <AppText variant="caption" align="center" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+        <AppText variant="caption" align="center" isScaleLimited>
           +{totals.length - MAX_PILL_COUNT}
         </AppText>
       )}

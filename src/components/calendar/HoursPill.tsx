@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorPair } from '../../constants/dataColors';
-import { CONSTRAINED_FONT_SCALE } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
 
 interface HoursPillProps {
@@ -23,12 +22,12 @@ export function HoursPill({
   return (
     <View style={[styles.pill, statusStyle]}>
       <AppText
-        weight="bold"
+        variant="micro"
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
-        style={[styles.text, { color: solid }]}
+        isScaleLimited
+        style={{ color: solid }}
       >
         {text}
       </AppText>
@@ -37,7 +36,6 @@ export function HoursPill({
 }
 
 const styles = StyleSheet.create({
-  pill: { minWidth: 28, borderWidth: 1, borderRadius: 6 },
+  pill: { minWidth: 28, paddingVertical: 1, borderWidth: 1, borderRadius: 6 },
   planned: { borderStyle: 'dashed' },
-  text: { fontSize: 10, lineHeight: 14 },
 });

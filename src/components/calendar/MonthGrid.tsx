@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { HoursPill } from './HoursPill';
 import { PaydayMarker } from './PaydayMarker';
 import { WEEKDAY_NAMES } from '../../constants/labels';
-import { CONSTRAINED_FONT_SCALE } from '../../constants/theme';
 import { groupByKey } from '../../engine/collections';
 import {
   getStartOfWeek,
@@ -49,7 +48,7 @@ export function MonthGrid({ month, weekStart, renderDay }: MonthGridProps): Reac
             key={weekday}
             variant="label"
             align="center"
-            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+            isScaleLimited
             style={layoutStyles.fill}
           >
             {WEEKDAY_NAMES[weekday][0]}

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { DISCARD_CONFIRMATION } from './discardConfirmation';
 import type { FormDefinition } from '../../forms/formDefinition';
-import { useRegisterChangedForm } from '../../hooks/useChangedForms';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useModelForm } from '../../hooks/useModelForm';
+import { useRegisterChangedForm } from '../../hooks/useUnfinishedTasks';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getJobColorPair } from '../../constants/dataColors';
-import { CONSTRAINED_FONT_SCALE } from '../../constants/theme';
 import type { MonthlyNet } from '../../engine/reports/monthTotals';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { formatDate } from '../../lib/dateFormat';
@@ -65,7 +64,7 @@ export function ChartBar({
         variant={isSelected ? 'label' : 'caption'}
         color={isSelected ? 'text' : undefined}
         align="center"
-        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        isScaleLimited
       >
         {formatDate(month.start, 'shortMonth')}
       </AppText>

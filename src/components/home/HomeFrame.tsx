@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CARD_PADDING, GAP, PAGE_MARGIN } from '../../constants/theme';
+import { CARD_PADDING, GAP, PAGE_MARGIN, RADII } from '../../constants/theme';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { createThemedStyles } from '../../hooks/useTheme';
 
@@ -52,8 +52,8 @@ const useStyles = createThemedStyles((colors) => ({
   content: {
     gap: GAP,
     paddingTop: CARD_PADDING,
-    borderTopLeftRadius: 20,
-    borderTopRightRadius: 20,
+    borderTopLeftRadius: RADII.page,
+    borderTopRightRadius: RADII.page,
     backgroundColor: colors.background,
   },
 }));

@@ -18,7 +18,7 @@ export function JobRow({ onPress, ...summary }: JobRowProps): ReactElement {
   return (
     <Touchable
       aria-label={showsJobName ? visibleText : `${job.name}, ${visibleText}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={layoutStyles.listRow}
     >
       <JobSummary {...summary} />

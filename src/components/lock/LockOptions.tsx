@@ -28,7 +28,7 @@ export function LockOptions({ currentType, onSelect }: LockOptionsProps): ReactE
           icon={isEnabled ? 'lock-check-outline' : 'lock-open-variant-outline'}
           tone={isEnabled ? 'success' : 'primary'}
           title={isEnabled ? `Locked with a ${SECRET_NAMES[currentType]}` : 'App lock is off'}
-          description="With a lock, Shiftworth asks for it when you open the app, and when you come back after a minute away."
+          description="A PIN or password is asked for when you open Shiftworth, and when you come back after a minute away."
         />
       </Card>
       <ListCard>

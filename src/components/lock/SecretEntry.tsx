@@ -6,11 +6,13 @@ import { PinPad } from './PinPad';
 import { Shake } from './Shake';
 import { SECRET_LENGTHS } from '../../constants/limits';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useServices } from '../../hooks/useServices';
 import { formatTimer } from '../../lib/numberFormat';
 import type { SecretType } from '../../storage/appData';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { Introduction } from '../ui/Introduction';
 import { layoutStyles } from '../ui/layoutStyles';
 import { TextField } from '../ui/TextField';
@@ -42,9 +44,12 @@ export function SecretEntry({
   const [secret, setSecret] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [rejectionCount, setRejectionCount] = useState(0);
+  const [isPasswordShown, setIsPasswordShown] = useState(false);
   const isPin = secretType === 'pin';
   const isLockedOut = lockoutSeconds > 0;
   const canSubmit = !isLockedOut && secret.length >= (isPin ? SECRET_LENGTHS.pin.min : 1);
+  // Otherwise anyone could submit a secret that was typed before the app was left.
+  useAppStateListener((appState) => appState === 'background' && setSecret(''));
   useAnnouncement(title);
   useAnnouncement(isLockedOut ? 'Too many tries. Wait, then try again.' : (error ?? undefined));
 
@@ -68,7 +73,16 @@ export function SecretEntry({
         ) : (
           <TextField
             label="Password"
-            secureTextEntry
+            secureTextEntry={!isPasswordShown}
+            trailing={
+              <IconButton
+                icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
+                size={20}
+                color="textSecondary"
+                label={isPasswordShown ? 'Hide password' : 'Show password'}
+                onPress={() => setIsPasswordShown(!isPasswordShown)}
+              />
+            }
             autoFocus
             autoCapitalize="none"
             autoCorrect={false}
@@ -109,6 +123,6 @@ export function SecretEntry({
 }
 
 const styles = StyleSheet.create({
-  // Reserves one line, so that a message does not move the keys.
-  status: { minHeight: 22 },
+  // Reserves two lines, so that a message does not move the keys.
+  status: { minHeight: 36 },
 });

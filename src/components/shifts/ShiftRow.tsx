@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SHIFT_STATUS_LABELS } from '../../constants/labels';
-import { CONSTRAINED_FONT_SCALE } from '../../constants/theme';
 import { getDayOfMonth } from '../../engine/dates';
 import type { Shift } from '../../engine/records';
 import { isWorked } from '../../engine/shifts';
@@ -40,10 +39,10 @@ export function ShiftRow({ shift, context, onPress }: ShiftRowProps): ReactEleme
       style={layoutStyles.listRow}
     >
       <View style={styles.date}>
-        <AppText variant="title" weight="extrabold" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+        <AppText variant="title" weight="extrabold" isScaleLimited>
           {getDayOfMonth(shift.date)}
         </AppText>
-        <AppText variant="caption" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+        <AppText variant="caption" isScaleLimited>
           {formatDate(shift.date, 'weekday')}
         </AppText>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Dot } from './Dot';
@@ -8,6 +8,9 @@ import { layoutStyles } from './layoutStyles';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+
+/** At the default text size. With less room, the amount moves below the label. */
+const MIN_LABEL_WIDTH = 90;
 
 interface AmountRowProps {
   label: string;
@@ -29,15 +32,20 @@ export function AmountRow({
   onPress,
 }: AmountRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const variant = emphasis === 'total' ? 'title' : 'body';
   const rowProps = {
     'aria-label': [label, detail, amount].filter(Boolean).join(', '),
-    style: [layoutStyles.listRow, emphasis === 'total' ? styles.totalRow : styles.row],
+    style: [
+      layoutStyles.listRow,
+      styles.wrappingRow,
+      emphasis === 'total' ? styles.totalRow : styles.row,
+    ],
   };
   const content = (
     <>
       {dotColor && <Dot color={dotColor} />}
-      <View style={styles.labels}>
+      <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText
           variant={variant}
           weight={emphasis ? 'bold' : 'medium'}
@@ -66,7 +74,7 @@ export function AmountRow({
   return (
     <Touchable
       accessibilityHint="Shows how this amount is worked out"
-      onPress={() => onPress()}
+      onPress={onPress}
       {...rowProps}
     >
       {content}
@@ -77,5 +85,13 @@ export function AmountRow({
 const useStyles = createThemedStyles((colors) => ({
   row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 8 },
   totalRow: { backgroundColor: colors.primaryContainer },
-  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: 0 },
+  labels: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
 }));

@@ -19,6 +19,8 @@ interface AppTextProps extends TextProps {
   weight?: keyof typeof FONT_FAMILIES;
   align?: 'center' | 'right';
   isTabular?: boolean;
+  /** Limits scaling to `CONSTRAINED_FONT_SCALE`. It is the default for the large variants. */
+  isScaleLimited?: boolean;
 }
 
 const SMALL_VARIANTS: readonly TextVariant[] = ['secondary', 'caption', 'label'];
@@ -30,18 +32,20 @@ export function AppText({
   weight,
   align,
   isTabular,
+  isScaleLimited = LARGE_VARIANTS.includes(variant),
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const { lineHeight, ...fontStyle } = TEXT_VARIANTS[variant];
   const defaultColor = SMALL_VARIANTS.includes(variant) ? 'textSecondary' : 'text';
   return (
     <Text
-      maxFontSizeMultiplier={
-        LARGE_VARIANTS.includes(variant) ? CONSTRAINED_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={isScaleLimited ? CONSTRAINED_FONT_SCALE : MAX_FONT_SCALE}
       style={[
-        TEXT_VARIANTS[variant],
+        fontStyle,
+        // Android applies `maxFontSizeMultiplier` to the font size but not to `lineHeight`.
+        !isScaleLimited && { lineHeight },
         { color: colors[color ?? defaultColor], textAlign: align },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isTabular && styles.tabular,

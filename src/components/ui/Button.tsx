@@ -28,7 +28,7 @@ export function Button({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
       {icon && <Icon name={icon} size={20} color={contentColor} />}

@@ -31,7 +31,7 @@ export function Chip({
       role={role}
       aria-label={accessibleLabel}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, isStretched && styles.stretched, isSelected && styles.selected]}
     >
       {leading}

@@ -7,6 +7,7 @@ import { FormScrollView } from './FormScrollView';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { GAP, RADII, type Tone } from '../../constants/theme';
 
 export interface DialogContent {
@@ -42,10 +43,8 @@ export function Dialog({
       <FormScrollView contentStyle={styles.content}>
         <View style={styles.heading}>
           <IconCircle icon={icon} tone={tone} />
-          <AppText role="heading" variant="heading" align="center">
-            {title}
-          </AppText>
-          <AppText color="textSecondary" align="center" style={styles.message}>
+          <OverlayTitle title={title} align="center" />
+          <AppText variant="compact" color="textSecondary" align="center">
             {message}
           </AppText>
         </View>
@@ -60,6 +59,6 @@ const styles = StyleSheet.create({
   panel: { alignSelf: 'center', width: '90%', maxWidth: 344, borderRadius: RADII.overlay },
   content: { gap: 14, paddingHorizontal: 20, paddingTop: 22, paddingBottom: 4 },
   heading: { alignItems: 'center', gap: 8 },
-  message: { fontSize: 14, lineHeight: 20 },
+
   buttons: { padding: 20, paddingTop: 14 },
 });

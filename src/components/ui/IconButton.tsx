@@ -23,12 +23,7 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );

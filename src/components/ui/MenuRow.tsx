@@ -55,7 +55,7 @@ export function MenuRow({
   return (
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={layoutStyles.listRow}
     >
       {content}

@@ -37,7 +37,7 @@ export function Notice({
   );
   if (!action) return <View style={style}>{content}</View>;
   return (
-    <Touchable onPress={() => action.onPress()} style={style}>
+    <Touchable onPress={action.onPress} style={style}>
       {content}
     </Touchable>
   );

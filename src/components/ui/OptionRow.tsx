@@ -29,7 +29,7 @@ export function OptionRow({
       role={isRadio ? 'radio' : 'button'}
       aria-label={description ? `${label}, ${description}` : label}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[boxStyle, layoutStyles.row, isSelected && styles.selected]}
     >
       {leading}

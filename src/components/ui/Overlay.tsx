@@ -9,7 +9,6 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useMountAnimation } from '../../hooks/useMountAnimation';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -39,7 +38,6 @@ export function Overlay({
   const opacity = useMountAnimation(ENTER_DURATION_MS);
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [24, 0] });
   useBackInterceptor(onDismiss);
-  useAnnouncement(label);
 
   return (
     <KeyboardAvoidingView
@@ -52,6 +50,7 @@ export function Overlay({
       <Animated.View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={onDismiss}
         style={[styles.panel, panelStyle, { opacity, transform: [{ translateY }] }]}

@@ -7,6 +7,7 @@ import { IconCircle } from './IconCircle';
 import { layoutStyles } from './layoutStyles';
 import { ProportionBar } from './ProportionBar';
 import { DEDUCTION_COLORS } from '../../constants/dataColors';
+import { RADII } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 
 export function PaycheckIllustration({ icon }: { icon: IconName }): ReactElement {
@@ -42,7 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: 0,
     left: 0,
     right: 0,
-    borderRadius: 16,
+    borderRadius: RADII.card,
     backgroundColor: colors.primaryContainer,
     transform: [{ rotate: '5deg' }],
   },

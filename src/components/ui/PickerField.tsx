@@ -25,11 +25,7 @@ export function PickerField({
   const text = value ?? 'Choose';
   return (
     <Field {...fieldText}>
-      <Touchable
-        aria-label={`${fieldText.label}, ${text}`}
-        onPress={() => onPress()}
-        style={boxStyle}
-      >
+      <Touchable aria-label={`${fieldText.label}, ${text}`} onPress={onPress} style={boxStyle}>
         <AppText color={value === null ? 'textSecondary' : 'text'} style={styles.value}>
           {text}
         </AppText>

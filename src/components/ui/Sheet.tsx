@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
 import { Divider } from './Divider';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { GAP, PAGE_MARGIN, RADII } from '../../constants/theme';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 
@@ -33,9 +33,7 @@ export function Sheet({
   return (
     <Overlay label={title} position="flex-end" panelStyle={panelStyle} onDismiss={onDismiss}>
       <View style={styles.header}>
-        <AppText role="heading" variant="heading" style={layoutStyles.fill}>
-          {title}
-        </AppText>
+        <OverlayTitle title={title} />
         <IconButton icon="close" label="Close" color="textSecondary" onPress={onDismiss} />
       </View>
       {searchField && <View style={styles.search}>{searchField}</View>}
@@ -51,6 +49,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     paddingLeft: PAGE_MARGIN + 2,
     paddingRight: 6,
     paddingTop: GAP,

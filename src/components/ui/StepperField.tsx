@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Field, type FieldText } from './Field';
 import { useFieldBoxStyle } from './fieldBoxStyle';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
+import { useServices } from '../../hooks/useServices';
 
 interface StepperFieldProps extends FieldText {
   value: number;
@@ -23,11 +24,12 @@ export function StepperField({
   ...fieldText
 }: StepperFieldProps): ReactElement {
   const boxStyle = useFieldBoxStyle();
+  const { screenReader } = useServices();
   const { label } = fieldText;
 
   function stepValue(direction: -1 | 1): void {
     onChange(value + direction);
-    AccessibilityInfo.announceForAccessibility(String(value + direction));
+    screenReader.announceMessage(String(value + direction));
   }
 
   return (

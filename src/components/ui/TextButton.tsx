@@ -22,8 +22,8 @@ export function TextButton({
   alignSelf,
 }: TextButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, { alignSelf }]}>
-      <AppText weight="semibold" color={color} style={styles.label}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, { alignSelf }]}>
+      <AppText variant="compact" weight="semibold" color={color}>
         {label}
       </AppText>
     </Touchable>
@@ -37,5 +37,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  label: { fontSize: 14 },
 });

@@ -4,15 +4,17 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type ReactNode,
   type Ref,
 } from 'react';
-import { Pressable, TextInput, type TextInputProps, type View } from 'react-native';
+import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Field, type FieldText } from './Field';
 import { useFieldBoxStyle } from './fieldBoxStyle';
 import { FocusedFieldContext } from './FormScrollView';
 import { FIELD_HEIGHT, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/theme';
+import { useIsBehindLock } from '../../hooks/useIsBehindLock';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 
 export interface TextFieldHandle {
@@ -23,6 +25,8 @@ export interface TextFieldProps
   extends FieldText, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   prefix?: string;
   suffix?: string;
+  /** An `IconButton` at the end of the box. */
+  trailing?: ReactNode;
   onBlur?: () => void;
   ref?: Ref<TextFieldHandle>;
 }
@@ -33,6 +37,8 @@ export function TextField({
   error,
   prefix,
   suffix,
+  trailing,
+  editable = true,
   onBlur,
   ref,
   ...inputProps
@@ -42,6 +48,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ isFocused, hasError: Boolean(error) });
   const reportFieldFocus = useContext(FocusedFieldContext);
+  const isBehindLock = useIsBehindLock();
   const fieldRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
@@ -78,18 +85,21 @@ export function TextField({
           onBlur={() => updateFocus(false)}
           style={styles.input}
           {...inputProps}
+          editable={editable && !isBehindLock}
         />
         {suffix && (
           <AppText aria-hidden color="textSecondary">
             {suffix}
           </AppText>
         )}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </Pressable>
     </Field>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  trailing: { marginRight: -10 },
   input: {
     flex: 1,
     minWidth: 0,

@@ -7,17 +7,32 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { useIsBehindLock } from '../../hooks/useIsBehindLock';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** Receives no event, so a handler's optional parameters stay undefined. */
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  disabledStyle?: StyleProp<ViewStyle>;
 }
 
 /** A `Pressable` with the app's pressed and disabled appearance. Its default role is `button`. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  style,
+  disabled,
+  disabledStyle = styles.disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  // A hardware keyboard can focus and activate a control that is hidden from touch.
+  const isInert = useIsBehindLock() || Boolean(disabled);
   return (
     <Pressable
       role="button"
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      disabled={isInert}
+      focusable={!isInert}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && disabledStyle]}
       {...pressableProps}
     />
   );

@@ -35,7 +35,7 @@ export function CurrentSecretEntry({
       if (!(await dispatch(verifySecret(secret))))
         return `Wrong ${SECRET_NAMES[secretType]}. Try again.`;
     } catch {
-      return 'This phone’s secure storage didn’t respond. Try again, or restart your phone.';
+      return 'Secure storage didn’t respond. Try again, or restart your phone.';
     }
     onVerified?.();
     return null;

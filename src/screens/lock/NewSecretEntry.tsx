@@ -36,7 +36,7 @@ export function NewSecretEntry({ secretType, onSaved }: NewSecretEntryProps): Re
     try {
       await dispatch(setLock(secretType, secret));
     } catch {
-      return `The ${name} wasn’t set: this phone’s secure storage refused it. Try again, or restart your phone.`;
+      return `The ${name} wasn’t set: secure storage refused it. Try again.`;
     }
     onSaved();
     return null;

@@ -1,5 +1,8 @@
+import { createQueuedThunk, ignoreFailure } from './queuedThunk';
+import { updateSettings } from './settings';
 import { getLocalDate } from '../../engine/localTime';
 import { createFileName } from '../../lib/fileNames';
+import type { PickedFile } from '../../services/types';
 import {
   getRestoredData,
   MAX_BACKUP_FILE_BYTES,
@@ -7,19 +10,12 @@ import {
   serializeBackup,
   type Backup,
 } from '../../storage/backupFormat';
+import { serializeAppData } from '../../storage/collectionStorage';
 import { ValueTooLargeError } from '../../storage/errors';
-import { PENDING_RESTORE_KEY } from '../../storage/keys';
-import { serializePendingRestore } from '../../storage/pendingRestore';
+import { commitRestore } from '../../storage/pendingRestore';
 import { replaceCollections } from '../dataSlice';
 import { updateRuntime } from '../runtimeSlice';
 import type { AppThunk } from '../store';
-import { createQueuedThunk, ignoreFailure } from './queuedThunk';
-import { updateSettings } from './settings';
-
-/** A backup that is valid and small enough to store. */
-export interface RestorableBackup extends Backup {
-  pendingRestoreText: string;
-}
 
 /** Resolves to false when the user cancels. */
 export function saveBackupFile(): AppThunk<boolean> {
@@ -36,23 +32,33 @@ export function saveBackupFile(): AppThunk<boolean> {
   };
 }
 
+async function readRestorableBackup(file: PickedFile): Promise<Backup> {
+  if (file.byteCount > MAX_BACKUP_FILE_BYTES) {
+    throw new ValueTooLargeError('backup file', file.byteCount, MAX_BACKUP_FILE_BYTES);
+  }
+  const backup = parseBackup(await file.readText());
+  // Throws when the records exceed the storage limits.
+  serializeAppData(backup.data);
+  return backup;
+}
+
 /** Writes nothing. Resolves to null when the user cancels, and rejects for an unusable file. */
-export function readBackupFile(): AppThunk<RestorableBackup | null> {
+export function readBackupFile(): AppThunk<Backup | null> {
   return async (_dispatch, _getState, { services }) => {
     const file = await services.files.pickFile();
     if (!file) return null;
-    if (file.byteCount > MAX_BACKUP_FILE_BYTES) {
-      throw new ValueTooLargeError('backup file', file.byteCount, MAX_BACKUP_FILE_BYTES);
+    try {
+      return await readRestorableBackup(file);
+    } finally {
+      file.releaseFile();
     }
-    const backup = parseBackup(await file.readText());
-    return { ...backup, pendingRestoreText: serializePendingRestore(backup) };
   };
 }
 
 /** Commits by writing `pendingRestore`. The next write or launch finishes an interrupted restore. */
-export function restoreBackup(backup: RestorableBackup): AppThunk {
+export function restoreBackup(backup: Backup): AppThunk {
   return createQueuedThunk(async ({ services, dispatch, getData, flushPendingRestore }) => {
-    await services.storage.set(PENDING_RESTORE_KEY, backup.pendingRestoreText);
+    await commitRestore(services.storage, backup);
     dispatch(replaceCollections(getRestoredData(backup, getData().settings.lockType)));
     dispatch(updateRuntime({ isRestorePending: true }));
     await ignoreFailure(flushPendingRestore());

@@ -1,4 +1,4 @@
-import { verifySecret } from './lock';
+import { setLock, verifySecret } from './lock';
 import { saveShifts } from './shifts';
 import storageFixture from '../../../test/fixtures/storage-v1.json';
 import { createAppData, createShift } from '../../../test/support/factories';
@@ -30,7 +30,7 @@ describe('the version 1 storage fixture', () => {
     );
   }
 
-  test.each(Object.keys(storageFixture.storage))('%s opens whole', async (key) => {
+  test.each(Object.keys(storageFixture.storage))('%s loads every field', async (key) => {
     expect((await launchFixture()).getState().data[key]).toMatchObject(
       storageFixture.storage[key].data
     );
@@ -116,5 +116,34 @@ describe('with no stored key', () => {
     rejectCalls(services.secureStorage, 'get');
     rejectCalls(services.secureStorage, 'remove');
     expect(selectIsLocked((await launchStore(services)).getState())).toBe(false);
+  });
+});
+
+describe('after an old secure record could not be deleted', () => {
+  let services;
+  let store;
+  beforeEach(async () => {
+    services = createFakeServices({ lockRecord: createLockRecord() });
+    rejectCalls(services.secureStorage, 'remove');
+    store = await launchStore(services);
+    await store.dispatch(saveShifts([createShift()]));
+  });
+
+  test('new data is not locked by it', async () => {
+    expect(selectIsLocked((await launchStore(services)).getState())).toBe(false);
+  });
+
+  test('a new lock takes effect', async () => {
+    await store.dispatch(setLock('pin', '2468'));
+    expect(selectIsLocked((await launchStore(services)).getState())).toBe(true);
+  });
+});
+
+test('a second corruption keeps the first copy', async () => {
+  const services = createServices({ shifts: 'second', 'shifts.corrupt': 'first' });
+  await launchStore(services);
+  expect(Object.fromEntries(services.storage.values)).toMatchObject({
+    'shifts.corrupt': 'first',
+    'shifts.corrupt.latest': 'second',
   });
 });

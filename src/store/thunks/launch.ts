@@ -1,30 +1,30 @@
+import { loadLockConfiguration } from './lock';
+import { createQueuedThunk, ignoreFailure, type QueuedTaskContext } from './queuedThunk';
 import { getLocalDate } from '../../engine/localTime';
 import { removeAllKeys } from '../../storage/collectionStorage';
 import { NewerVersionError } from '../../storage/errors';
+import { PENDING_RESTORE_KEY, type StorageKey } from '../../storage/keys';
 import { loadAppData } from '../../storage/loadAppData';
-import { LOCK_RECORD_KEY } from '../../storage/lockRecord';
+import { discardLockRecord, hasStaleLockMarker } from '../../storage/staleLockRecord';
 import { replaceCollections } from '../dataSlice';
 import { setLockConfiguration } from '../lockSlice';
 import { updateRuntime } from '../runtimeSlice';
 import type { AppThunk } from '../store';
-import { loadLockConfiguration } from './lock';
-import { createQueuedThunk, ignoreFailure, type QueuedTaskContext } from './queuedThunk';
 
 async function loadStoredState(context: QueuedTaskContext): Promise<void> {
   const { services, dispatch } = context;
   dispatch(updateRuntime({ today: getLocalDate(services.getTimestamp()) }));
   try {
-    const { data, hasStoredKeys, isRestorePending, newlyCorruptKeys } = await loadAppData(
+    const { data, hasStoredKeys, isRestorePending, corruptKeys } = await loadAppData(
       services.storage
     );
     dispatch(replaceCollections(data));
-    dispatch(updateRuntime({ isRestorePending, unreportedCorruptKeys: newlyCorruptKeys }));
+    dispatch(updateRuntime({ isRestorePending, unreportedCorruptKeys: corruptKeys }));
     await ignoreFailure(context.flushPendingRestore());
-    if (hasStoredKeys) {
+    if (hasStoredKeys && !(await hasStaleLockMarker(services.storage))) {
       await loadLockConfiguration(context);
     } else {
-      // There is nothing to protect, and an iOS keychain record can survive an uninstall.
-      await ignoreFailure(services.secureStorage.remove(LOCK_RECORD_KEY));
+      await ignoreFailure(discardLockRecord(services.storage, services.secureStorage));
       dispatch(setLockConfiguration({ status: 'disabled' }));
     }
     dispatch(updateRuntime({ launchStatus: 'ready' }));
@@ -50,6 +50,19 @@ export function eraseAllData(): AppThunk {
       // After a full erase, this removes the secure record. After a partial one, it keeps the lock
       // and brings the store in line with the keys that remain.
       await loadStoredState(context);
+    }
+  });
+}
+
+/** Replaces each corrupt value with its valid records, so that the next launch does not report it. */
+export function repairCorruptKeys(keys: readonly StorageKey[]): AppThunk {
+  return createQueuedThunk(async ({ services, getData, writeCollection }) => {
+    for (const key of keys) {
+      await ignoreFailure(
+        key === PENDING_RESTORE_KEY
+          ? services.storage.remove(key)
+          : writeCollection(key, getData()[key])
+      );
     }
   });
 }

@@ -60,7 +60,7 @@ test.each([TEST_PIN, '0000'])(
   }
 );
 
-test('the secure record wins over settings', async () => {
+test('the secure record takes precedence over settings', async () => {
   const { store } = await launchLockedStore({}, 'password');
   expect(selectLockConfiguration(store.getState()).secretType).toBe('pin');
 });
@@ -69,4 +69,10 @@ test('a password matches in composed and decomposed form', async () => {
   const { store } = await launchLockedStore();
   await store.dispatch(setLock('password', 'caf\u00E9 bar'));
   expect(await store.dispatch(verifySecret('cafe\u0301 bar'))).toBe(true);
+});
+
+test('the correct PIN is accepted when only the reset of the count fails', async () => {
+  const { services, store } = await launchLockedStore();
+  rejectCalls(services.secureStorage, 'set').mockResolvedValueOnce();
+  expect(await store.dispatch(verifySecret(TEST_PIN))).toBe(true);
 });

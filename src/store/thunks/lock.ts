@@ -1,3 +1,4 @@
+import { createQueuedThunk, ignoreFailure, type QueuedTaskContext } from './queuedThunk';
 import { getLockoutMs } from '../../lib/lockPolicy';
 import type { SecretType } from '../../storage/appData';
 import {
@@ -6,16 +7,16 @@ import {
   writeLockRecord,
   type LockRecord,
 } from '../../storage/lockRecord';
+import { hasStaleLockMarker, removeStaleLockMarker } from '../../storage/staleLockRecord';
 import { setAuthenticated, setLockConfiguration } from '../lockSlice';
 import type { AppThunk, StoreServices } from '../store';
-import { createQueuedThunk, ignoreFailure, type QueuedTaskContext } from './queuedThunk';
 
 function hashSecret(services: StoreServices, salt: string, secret: string): Promise<string> {
   // Keyboards differ in whether they emit composed or decomposed accents.
   return services.computeSha256(salt + secret.normalize('NFC'));
 }
 
-function publishRecord({ dispatch }: QueuedTaskContext, record: LockRecord): void {
+function dispatchLockConfiguration({ dispatch }: QueuedTaskContext, record: LockRecord): void {
   const { lockType, failedAttempts, lockedUntil } = record;
   dispatch(
     setLockConfiguration({ status: 'enabled', secretType: lockType, failedAttempts, lockedUntil })
@@ -43,7 +44,7 @@ export async function loadLockConfiguration(context: QueuedTaskContext): Promise
   try {
     const record = await readClampedRecord(context);
     if (record) {
-      publishRecord(context, record);
+      dispatchLockConfiguration(context, record);
       await mirrorLockType(context, record);
     } else {
       const expectsRecord = context.getData().settings.lockType !== 'none';
@@ -68,7 +69,7 @@ export function verifySecret(secret: string): AppThunk<boolean> {
     if (!record) throw new Error(`Secure storage key "${LOCK_RECORD_KEY}" is missing`);
     const now = services.getTimestamp();
     if (record.lockedUntil !== null && now < record.lockedUntil) {
-      publishRecord(context, record);
+      dispatchLockConfiguration(context, record);
       return false;
     }
 
@@ -83,13 +84,13 @@ export function verifySecret(secret: string): AppThunk<boolean> {
     };
     await writeLockRecord(services.secureStorage, failedRecord);
     if ((await hashSecret(services, record.secretSalt, secret)) !== record.secretHash) {
-      publishRecord(context, failedRecord);
+      dispatchLockConfiguration(context, failedRecord);
       return false;
     }
 
     const resetRecord = { ...record, failedAttempts: 0, lockedUntil: null };
-    await writeLockRecord(services.secureStorage, resetRecord);
-    publishRecord(context, resetRecord);
+    await ignoreFailure(writeLockRecord(services.secureStorage, resetRecord));
+    dispatchLockConfiguration(context, resetRecord);
     context.dispatch(setAuthenticated(true));
     return true;
   });
@@ -102,9 +103,11 @@ export function setLock(lockType: SecretType, secret: string): AppThunk {
     const secretSalt = await services.generateSalt();
     const secretHash = await hashSecret(services, secretSalt, secret);
     const record = { lockType, secretHash, secretSalt, failedAttempts: 0, lockedUntil: null };
+    const replacesStaleRecord = await hasStaleLockMarker(services.storage);
     await writeLockRecord(services.secureStorage, record);
+    if (replacesStaleRecord) await removeStaleLockMarker(services.storage);
     context.dispatch(setAuthenticated(true));
-    publishRecord(context, record);
+    dispatchLockConfiguration(context, record);
     await mirrorLockType(context, record);
   });
 }

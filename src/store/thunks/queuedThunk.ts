@@ -1,5 +1,5 @@
 import type { AppData, Settings } from '../../storage/appData';
-import { serializeCollection } from '../../storage/collectionStorage';
+import { serializeAppData } from '../../storage/collectionStorage';
 import type { CollectionKey } from '../../storage/keys';
 import { completeRestore } from '../../storage/pendingRestore';
 import { replaceCollections } from '../dataSlice';
@@ -43,7 +43,8 @@ export function createQueuedThunk<Result>(
     ): Promise<void> {
       // Launch replays a pending restore, which would overwrite this write.
       await flushPendingRestore();
-      await services.storage.set(key, serializeCollection(key, value));
+      const texts = serializeAppData({ ...getData(), [key]: value });
+      await services.storage.set(key, texts[key]);
       dispatch(replaceCollections({ [key]: value }));
     }
 

@@ -3,6 +3,7 @@ import {
   createAppData,
   createJanuaryShifts,
   createJob,
+  createPayStub,
   createShift,
 } from '../../../test/support/factories';
 import { createFakeServices, readStoredData } from '../../../test/support/fakeServices';
@@ -66,4 +67,16 @@ test('saving a shift keeps the cached calculator of another job', async () => {
   const otherCalculator = selectCalculator(store.getState(), 'job-2');
   await store.dispatch(saveShifts([createShift()]));
   expect(selectCalculator(store.getState(), 'job-2')).toBe(otherCalculator);
+});
+
+test('a save is refused when all records together would be too large to restore', async () => {
+  const payStubs = Array.from({ length: 2000 }, (_value, index) =>
+    createPayStub({ id: `stub-${index}` })
+  );
+  const storeWithStubs = await launchStore(
+    createFakeServices({ data: createAppData({ payStubs }) })
+  );
+  await expect(storeWithStubs.dispatch(saveShifts(createTypicalShifts(8000)))).rejects.toThrow(
+    ValueTooLargeError
+  );
 });
