@@ -23,6 +23,9 @@ export const MAX_ALLOWANCES = 99;
 /** A longer shift is valid but usually a mistake, so it needs confirmation. */
 export const LONG_SHIFT_MINUTES = 16 * 60;
 
+/** A break that is still running after this long at clock-out was probably never ended. */
+export const LONG_BREAK_MINUTES = 90;
+
 export const SECRET_LENGTHS = {
   pin: { min: 4, max: 6 },
   password: { min: 6, max: 64 },

@@ -25,3 +25,27 @@ export function upsertRecord<Item extends { id: string }>(
   if (!records.some(({ id }) => id === record.id)) return [...records, record];
   return records.map((existing) => (existing.id === record.id ? record : existing));
 }
+
+/** Orders by UTF-16 code unit, independent of locale. Suits ISO dates and IDs. */
+export function compareStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** Returns the fields of `edited` whose primitive values differ from those of `original`. */
+export function getChangedFields<Fields extends object>(
+  original: Partial<Fields>,
+  edited: Fields
+): Partial<Fields> {
+  const entries = Object.entries(edited).filter(
+    ([key, value]) => value !== original[key as keyof Fields]
+  );
+  return Object.fromEntries(entries) as Partial<Fields>;
+}
+
+export function hasChangedFields<Fields extends object>(
+  original: Partial<Fields>,
+  edited: Fields
+): boolean {
+  return Object.keys(getChangedFields(original, edited)).length > 0;
+}

@@ -88,12 +88,6 @@ export function isInRange(date: IsoDate, range: DateRange): boolean {
   return range.start <= date && date <= range.end;
 }
 
-/** Orders by UTF-16 code unit, independent of locale. Suits ISO dates and IDs. */
-export function compareStrings(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}
-
 export function getWeekRange(date: IsoDate, weekStart: number): DateRange {
   const start = getStartOfWeek(date, weekStart);
   return { start, end: addDays(start, DAYS_PER_WEEK - 1) };

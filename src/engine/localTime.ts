@@ -1,4 +1,4 @@
-// The only engine module that depends on the device time zone. Stored shifts never pass through it.
+// The only engine module that depends on the device time zone. Pay calculations do not use it.
 import {
   addDays,
   createDate,
@@ -14,6 +14,15 @@ import {
 export function getLocalDate(timestamp: number): IsoDate {
   const instant = new Date(timestamp);
   return createDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
+}
+
+export interface LocalHour {
+  today: IsoDate;
+  hourOfDay: number;
+}
+
+export function getLocalHour(timestamp: number): LocalHour {
+  return { today: getLocalDate(timestamp), hourOfDay: new Date(timestamp).getHours() };
 }
 
 export function getLocalMinuteOfDay(timestamp: number): number {

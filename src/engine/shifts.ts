@@ -1,5 +1,5 @@
-import { sumBy } from './collections';
-import { compareStrings, MINUTES_PER_DAY, type DateRange } from './dates';
+import { compareStrings, sumBy } from './collections';
+import { MINUTES_PER_DAY, type DateRange } from './dates';
 import { DEFAULT_SHIFT_PAY } from './defaults';
 import type { Shift, ShiftPay } from './records';
 

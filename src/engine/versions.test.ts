@@ -77,6 +77,18 @@ describe('removeVersion', () => {
     });
   });
 
+  test('reverts the removed value in a later version that inherited it', () => {
+    const mistypedRecord = {
+      rate: '83',
+      health: '50',
+      previousVersions: [
+        { rate: '38', health: '0', endDate: '2027-01-31' },
+        { rate: '83', health: '0', endDate: '2027-02-28' },
+      ],
+    };
+    expect(removeVersion(mistypedRecord, 1)).toMatchObject({ rate: '38', health: '50' });
+  });
+
   test('replaces the latest version with the preceding one', () => {
     expect(removeVersion(record, 2)).toEqual({
       rate: '22',

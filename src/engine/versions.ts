@@ -1,3 +1,4 @@
+import { getChangedFields, hasChangedFields } from './collections';
 import { addDays, type IsoDate } from './dates';
 
 /** A full snapshot of earlier terms, in force through `endDate` inclusive. */
@@ -14,17 +15,6 @@ export interface Version<Terms> {
 
 export function getTermsOnDate<Terms>(record: Versioned<Terms>, date: IsoDate): Terms {
   return record.previousVersions.find((version) => date <= version.endDate) ?? record;
-}
-
-/** Returns the fields of `edited` whose primitive values differ from those of `original`. */
-export function getChangedFields<Fields extends object>(
-  original: Partial<Fields>,
-  edited: Fields
-): Partial<Fields> {
-  const entries = Object.entries(edited).filter(
-    ([key, value]) => value !== original[key as keyof Fields]
-  );
-  return Object.fromEntries(entries) as Partial<Fields>;
 }
 
 /** Lists every version, oldest first. For a job, pass `getVersionedTerms(job)`. */
@@ -46,8 +36,7 @@ function joinVersions<Terms extends object>(versions: readonly Version<Terms>[])
   const previousVersions: PreviousVersion<Terms>[] = [];
   let latestTerms = versions[0].terms;
   for (const { terms, startDate } of versions) {
-    if (startDate === null || Object.keys(getChangedFields(latestTerms, terms)).length === 0)
-      continue;
+    if (startDate === null || !hasChangedFields(latestTerms, terms)) continue;
     previousVersions.push({ ...latestTerms, endDate: addDays(startDate, -1) });
     latestTerms = terms;
   }
@@ -78,12 +67,22 @@ export function applyDatedChange<Terms extends object>(
   return joinVersions([...unchangedVersions, ...changedVersions.map(applyChanges)]);
 }
 
-/** `versionIndex` indexes `listVersions(record)`, which must hold at least two versions. */
+/**
+ * Removes the version at `versionIndex` of `listVersions(record)`, which must hold at least two.
+ * Later versions that still have a value that it introduced revert to the preceding value.
+ */
 export function removeVersion<Terms extends object>(
   record: Versioned<Terms>,
   versionIndex: number
 ): Versioned<Terms> {
-  return joinVersions(
-    listVersions<Terms>(record).filter((_version, index) => index !== versionIndex)
-  );
+  const versions = listVersions<Terms>(record);
+  if (versionIndex === 0) return joinVersions(versions.slice(1));
+
+  const precedingTerms = versions[versionIndex - 1].terms;
+  const removedTerms = versions[versionIndex].terms;
+  const laterVersions = versions.slice(versionIndex + 1).map(({ terms, startDate }) => ({
+    terms: { ...precedingTerms, ...getChangedFields(removedTerms, terms) },
+    startDate,
+  }));
+  return joinVersions([...versions.slice(0, versionIndex), ...laterVersions]);
 }

@@ -4,11 +4,12 @@ import { createNumberSchema, createTextSchema, formatInput, readNumber } from '.
 import type { FormDefinition } from './formDefinition';
 import { JOB_COLORS } from '../constants/dataColors';
 import { MAX_JOB_NAME_LENGTH, NUMBER_LIMITS } from '../constants/limits';
+import { getChangedFields } from '../engine/collections';
 import { getStartOfWeek, type IsoDate } from '../engine/dates';
 import { OPTIONAL_JOB_DEFAULTS } from '../engine/defaults';
 import { getVersionedTerms } from '../engine/jobs';
 import type { Job, JobTerms } from '../engine/records';
-import { applyDatedChange, getChangedFields } from '../engine/versions';
+import { applyDatedChange } from '../engine/versions';
 
 /** `name` and `hourlyRate` hold typed text. */
 export type JobFormValues = Job;

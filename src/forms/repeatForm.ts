@@ -12,7 +12,7 @@ import {
   type DateRange,
   type IsoDate,
 } from '../engine/dates';
-import type { RepeatRule } from '../engine/logging/shiftCopies';
+import type { RepeatRule } from '../engine/logging/repeat';
 
 const DEFAULT_WEEK_COUNT = 4;
 
@@ -53,7 +53,7 @@ export function createRepeatForm(
 }
 
 /** Keeps `rule.endDate` within its allowed range after the shift's date has changed. */
-export function fitRepeatRule(rule: RepeatRule, shiftDate: IsoDate): RepeatRule {
+export function clampRepeatEndDate(rule: RepeatRule, shiftDate: IsoDate): RepeatRule {
   const { start, end } = getRepeatEndRange(shiftDate);
   if (rule.endDate < start) return { ...rule, endDate: getDefaultEndDate(shiftDate) };
   return rule.endDate > end ? { ...rule, endDate: end } : rule;

@@ -1,19 +1,13 @@
 import { object } from 'yup';
 
-import {
-  createNumberSchema,
-  createTextSchema,
-  findDurationError,
-  formatInput,
-  readDuration,
-  readNumber,
-} from './fields';
+import { createTextSchema, findDurationError, readDuration } from './fields';
 import type { FormDefinition } from './formDefinition';
 import type { HourlyPay } from './shiftPayForm';
-import { MAX_NOTE_LENGTH, NUMBER_LIMITS } from '../constants/limits';
+import { SHIFT_TIPS_FORM, TIP_SCHEMAS } from './shiftTipsForm';
+import { MAX_NOTE_LENGTH } from '../constants/limits';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type IsoDate } from '../engine/dates';
 import { calculateElapsedMinutes } from '../engine/localTime';
-import type { RepeatRule } from '../engine/logging/shiftCopies';
+import type { RepeatRule } from '../engine/logging/repeat';
 import type { Shift, ShiftStatus } from '../engine/records';
 import { getShiftPay } from '../engine/shifts';
 import { parseNumber } from '../lib/inputParsing';
@@ -115,8 +109,7 @@ export function createShiftForm(baseShift: Shift): FormDefinition<Shift, ShiftFo
         status: shift.status,
         date: shift.date,
         note: shift.note,
-        paycheckTips: formatInput(paycheckTips, 'dollars'),
-        cashTips: formatInput(cashTips, 'dollars'),
+        ...SHIFT_TIPS_FORM.createValues({ paycheckTips, cashTips }),
         hourlyPay,
         repeatRule: null,
       };
@@ -124,8 +117,7 @@ export function createShiftForm(baseShift: Shift): FormDefinition<Shift, ShiftFo
     schema: object({
       duration: createTextSchema(findSpanError),
       breakMinutes: createTextSchema(findBreakError),
-      paycheckTips: createNumberSchema(NUMBER_LIMITS.amount),
-      cashTips: createNumberSchema(NUMBER_LIMITS.amount),
+      ...TIP_SCHEMAS,
       note: createTextSchema((note) =>
         note.length > MAX_NOTE_LENGTH
           ? `Use at most ${MAX_NOTE_LENGTH} characters. This note has ${note.length}.`
@@ -143,8 +135,7 @@ export function createShiftForm(baseShift: Shift): FormDefinition<Shift, ShiftFo
       durationMinutes: readSpanMinutes(values),
       breakMinutes: readBreakMinutes(values.breakMinutes) ?? 0,
       note: values.note.trim(),
-      paycheckTips: readNumber(values.paycheckTips, 'dollars'),
-      cashTips: readNumber(values.cashTips, 'dollars'),
+      ...SHIFT_TIPS_FORM.readValues(values),
     }),
   };
 }

@@ -1,6 +1,6 @@
 import { FIRST_SHIFT_TIMES, type ShiftTimes } from './shiftForm';
 import type { IsoDate } from '../engine/dates';
-import { copyShift } from '../engine/logging/shiftCopies';
+import { recalculateDuration } from '../engine/logging/shiftCopies';
 import type { Job, Shift } from '../engine/records';
 import { isPaidLeave } from '../engine/shifts';
 
@@ -52,9 +52,14 @@ export function createPrefilledShift(options: NewShiftOptions, context: PrefillC
   const jobId =
     options.jobId ?? findLastShift(sortedShifts, activeJobIds, today)?.jobId ?? activeJobIds[0];
   const times = getPrefilledTimes(sortedShifts, jobId, today);
-  return copyShift(
-    { id, jobId, date, ...times, status, note: '', createdAt: now, updatedAt: now },
+  return recalculateDuration({
+    id,
+    jobId,
     date,
-    { id }
-  );
+    ...times,
+    status,
+    note: '',
+    createdAt: now,
+    updatedAt: now,
+  });
 }

@@ -3,7 +3,7 @@ import { useDialogs } from './useDialogs';
 import { useShiftActions } from './useShiftActions';
 import { useShiftConfirmation } from './useShiftConfirmation';
 import { getWeekRange, type IsoDate } from '../engine/dates';
-import { copyPreviousWeek, filterSavableCopies } from '../engine/logging/shiftCopies';
+import { copyPreviousWeek, filterUnrecordedCopies } from '../engine/logging/shiftCopies';
 import { formatDateRange } from '../lib/dateFormat';
 import { formatCount } from '../lib/numberFormat';
 import { selectJobsById, selectShifts, selectWeekStart } from '../store/selectors/records';
@@ -14,7 +14,7 @@ export function useCopyLastWeek(): (date: IsoDate) => Promise<void> {
   const store = useAppStore();
   const { showToast } = useDialogs();
   const { runUndoableChange } = useShiftActions();
-  const { confirmOverlap } = useShiftConfirmation();
+  const confirmNewShifts = useShiftConfirmation();
 
   return async (date) => {
     const state = store.getState();
@@ -24,7 +24,7 @@ export function useCopyLastWeek(): (date: IsoDate) => Promise<void> {
     const copies = copyPreviousWeek(shifts, week).filter(
       ({ jobId }) => !selectJobsById(state).get(jobId)?.archived
     );
-    const newShifts = filterSavableCopies(copies, shifts);
+    const newShifts = filterUnrecordedCopies(copies, shifts);
 
     if (copies.length === 0) {
       showToast({ type: 'info', message: `The week before ${weekText} has no shifts to copy.` });
@@ -33,7 +33,7 @@ export function useCopyLastWeek(): (date: IsoDate) => Promise<void> {
         type: 'info',
         message: `${weekText} already has those shifts. Pick a day in another week.`,
       });
-    } else if (await confirmOverlap(newShifts)) {
+    } else if ((await confirmNewShifts(newShifts)) !== null) {
       await runUndoableChange(saveShifts(newShifts), ({ added }) => ({
         message: `Planned ${formatCount(added.length, 'shift')} for ${weekText}`,
       }));

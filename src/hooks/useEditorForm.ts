@@ -2,10 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { FormikProps, FormikValues } from 'formik';
 import { useRef } from 'react';
 
-import { useDialogs } from './useDialogs';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useModelForm } from './useModelForm';
-import { useRegisterChangedForm } from './useUnfinishedTasks';
-import { DISCARD_CONFIRMATION } from '../components/form/discardConfirmation';
 import type { FormDefinition } from '../forms/formDefinition';
 
 interface EditorForm<Values> {
@@ -24,7 +22,6 @@ export function useEditorForm<Model, Values extends FormikValues>(
   saveModel: (model: Model, values: Values) => Promise<boolean>
 ): EditorForm<Values> {
   const navigation = useNavigation();
-  const { requestConfirmation } = useDialogs();
   const isClosingRef = useRef(false);
 
   function closeScreen(): void {
@@ -36,11 +33,10 @@ export function useEditorForm<Model, Values extends FormikValues>(
   const formik = useModelForm(form, initialModel, async (model, values) => {
     if (await saveModel(model, values)) closeScreen();
   });
-  useRegisterChangedForm(formik.dirty);
-  usePreventRemove(formik.dirty, async ({ data }) => {
-    if (isClosingRef.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
-      navigation.dispatch(data.action);
-    }
+  const confirmLeaving = useDiscardConfirmation(formik.dirty);
+  usePreventRemove(formik.dirty, ({ data }) => {
+    if (isClosingRef.current) navigation.dispatch(data.action);
+    else void confirmLeaving(() => navigation.dispatch(data.action));
   });
 
   return { formik, closeScreen };

@@ -1,7 +1,7 @@
 import { useFormik, type FormikProps, type FormikValues } from 'formik';
 import { useState } from 'react';
 
-import { getChangedFields } from '../engine/versions';
+import { getChangedFields } from '../engine/collections';
 import type { FormDefinition } from '../forms/formDefinition';
 
 /** Edits `initialModel` through `form`. `onSubmit` receives the parsed model once it is valid. */
@@ -20,7 +20,7 @@ export function useModelForm<Model, Values extends FormikValues>(
 }
 
 /** Replaces the form's initial values after the stored record changed, keeping unsaved edits. */
-export async function rebaseForm<Values extends FormikValues>(
+export async function replaceInitialValues<Values extends FormikValues>(
   formik: FormikProps<Values>,
   initialValues: Values
 ): Promise<void> {

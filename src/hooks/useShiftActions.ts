@@ -20,7 +20,7 @@ type DescribeChange = (change: ShiftChange) => { message: string; actions?: Acti
 interface ShiftActions {
   runUndoableChange(thunk: AppThunk<ShiftChange>, describeChange: DescribeChange): Promise<boolean>;
   markWorked(shifts: readonly Shift[]): Promise<boolean>;
-  removeShifts(shifts: readonly Shift[]): Promise<boolean>;
+  deleteWithUndo(shifts: readonly Shift[]): Promise<boolean>;
 }
 
 export function useShiftActions(): ShiftActions {
@@ -60,11 +60,11 @@ export function useShiftActions(): ShiftActions {
     });
   }
 
-  function removeShifts(shifts: readonly Shift[]): Promise<boolean> {
+  function deleteWithUndo(shifts: readonly Shift[]): Promise<boolean> {
     return runUndoableChange(deleteShifts(shifts), ({ removed }) => ({
       message: `Deleted ${formatCount(removed.length, 'shift')}`,
     }));
   }
 
-  return { runUndoableChange, markWorked, removeShifts };
+  return { runUndoableChange, markWorked, deleteWithUndo };
 }

@@ -4,8 +4,9 @@ import { joinDetails } from './text';
 import {
   countDaysBetween,
   getDayOfMonth,
-  getMonth,
+  getMonthRange,
   getYear,
+  isInRange,
   MINUTES_PER_HOUR,
   type DateRange,
   type IsoDate,
@@ -22,6 +23,7 @@ const DATE_PATTERNS = {
   weekday: 'EEE',
   shortMonth: 'MMM',
 
+  shortMonthYear: 'MMM yyyy',
   month: 'MMMM',
   monthYear: 'MMMM yyyy',
 };
@@ -39,8 +41,9 @@ export function formatDate(
 /** With `today`, appends the year to a range that ends in another year. */
 export function formatDateRange({ start, end }: DateRange, today?: IsoDate): string {
   if (start === end) return formatDate(end, 'monthDay', today);
-  const endText =
-    getMonth(start) === getMonth(end) ? getDayOfMonth(end) : formatDate(end, 'monthDay');
+  const endText = isInRange(end, getMonthRange(start))
+    ? getDayOfMonth(end)
+    : formatDate(end, 'monthDay');
   const yearSuffix = today && getYear(today) !== getYear(end) ? `, ${getYear(end)}` : '';
   return `${formatDate(start, 'monthDay')} – ${endText}${yearSuffix}`;
 }
@@ -63,10 +66,18 @@ export function formatDaysUntil(date: IsoDate, today: IsoDate): string {
   return RELATIVE_DAY_NAMES[dayCount]?.toLowerCase() ?? `in ${dayCount} days`;
 }
 
+export function getMeridiem(minuteOfDay: number): 'AM' | 'PM' {
+  return minuteOfDay < 12 * MINUTES_PER_HOUR ? 'AM' : 'PM';
+}
+
+/** Formats as `h:mm` on a 12-hour clock. */
+export function formatClockDigits(minuteOfDay: number): string {
+  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR) % 12 || 12;
+  return `${hour}:${String(minuteOfDay % MINUTES_PER_HOUR).padStart(2, '0')}`;
+}
+
 export function formatTime(minuteOfDay: number): string {
-  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
-  const minutes = String(minuteOfDay % MINUTES_PER_HOUR).padStart(2, '0');
-  return `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
+  return `${formatClockDigits(minuteOfDay)} ${getMeridiem(minuteOfDay)}`;
 }
 
 export function formatPeriodWithPayday(dates: PeriodDates): string {

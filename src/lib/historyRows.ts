@@ -2,8 +2,8 @@ import { formatDate, formatDateRange } from './dateFormat';
 import { formatHoursAndGross, formatMoney } from './numberFormat';
 import { summarizeStubCheck } from './stubCheckFormat';
 import type { Tone } from '../constants/theme';
-import { groupByKey } from '../engine/collections';
-import { compareStrings, type IsoDate } from '../engine/dates';
+import { compareStrings, groupByKey } from '../engine/collections';
+import { type IsoDate } from '../engine/dates';
 import type { PayPeriod } from '../engine/paycheck';
 import type { PayStub } from '../engine/records';
 import { checkPayStubs } from '../engine/reports/payStubCheck';
@@ -25,8 +25,8 @@ interface HistoryRowText {
   amount: string;
   caption: string;
   captionTone?: Tone;
-  /** True for a period that has only planned shifts, whose figures then count them. */
-  includesPlanned: boolean;
+  /** The calculation that the texts describe. */
+  period: PayPeriod;
 }
 
 /** Keeps the order of the months. Within one, the period that ends last comes first. */
@@ -53,8 +53,7 @@ export function describeHistoryPeriod(
   payStubs: readonly PayStub[],
   today: IsoDate
 ): HistoryRowText {
-  const { job, dates, worked, withPlanned, workedMinutes } = estimatePeriod(reference);
-  const period = workedMinutes > 0 ? worked : withPlanned;
+  const { job, dates, worked, primary: period } = estimatePeriod(reference);
   const check = checkPayStubs(worked, findPeriodStubs(job, dates, payStubs));
   const stubSummary = check && summarizeStubCheck(check);
   return {
@@ -63,6 +62,6 @@ export function describeHistoryPeriod(
     amount: formatMoney(period.net),
     caption: stubSummary?.label ?? describeProgress(period, today),
     captionTone: stubSummary?.tone,
-    includesPlanned: period.includesPlanned,
+    period,
   };
 }

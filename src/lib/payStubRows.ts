@@ -22,7 +22,7 @@ import {
   explainSocialSecurity,
   explainStatePayrollTax,
 } from './explanations/payrollTaxes';
-import { createRow, createSubtotalRow, listSubtraction } from './explanations/rows';
+import { createRow, createSubtotalRow, listSubtractionRows } from './explanations/rows';
 import type { Explanation, ExplanationRow } from './explanations/types';
 import { formatDeduction, formatHours, formatMoney } from './numberFormat';
 
@@ -78,7 +78,7 @@ function createDeductionRow(period: PayPeriod, line: DeductionLine): PayStubRow 
   const uncoveredAmount = dueAmount.minus(amount);
   const dueExplanation = period.earnings.paidMinutes > 0 ? explainDueTax(period, line) : null;
   const closingRows: ExplanationRow[] = [
-    ...listSubtraction('Not covered by this paycheck', uncoveredAmount),
+    ...listSubtractionRows('Not covered by this paycheck', uncoveredAmount),
     { ...createRow('Withheld (estimate)', amount), emphasis: 'total' },
   ];
   return {
@@ -118,7 +118,7 @@ export function listPayStubRows(period: PayPeriod): PayStubRow[] {
     ...listNonzeroRow('Tips on paycheck', paycheckTips),
     ...listNonzeroRow('Cash tips', cashTips),
     createSubtotalRow('Gross pay', period.gross),
-    ...listSubtraction(CASH_TIPS_RECEIVED_LABEL, cashTips),
+    ...listSubtractionRows(CASH_TIPS_RECEIVED_LABEL, cashTips),
     ...listDisplayedDeductions(period).map((line) => createDeductionRow(period, line)),
     { ...createRow('Net pay (estimate)', period.net), emphasis: 'total' },
   ];

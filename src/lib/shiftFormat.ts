@@ -1,11 +1,11 @@
-import { formatTime } from './dateFormat';
+import { formatClockDigits, formatDate, formatTime, getMeridiem } from './dateFormat';
 import { formatHourCount, formatHours, formatMoney, formatRate } from './numberFormat';
 import { joinDetails } from './text';
 import { EARNINGS_TYPE_LABELS } from '../constants/labels';
 import { endsNextDay } from '../engine/localTime';
 import { isNonzero, sumAmounts } from '../engine/money';
 import type { Shift, ShiftPay } from '../engine/records';
-import { getPaidMinutes, getShiftPay } from '../engine/shifts';
+import { getPaidMinutes, getShiftPay, isPlanned } from '../engine/shifts';
 
 /** Returns the clock times, or the paid hours of a shift without times. */
 export function formatShiftTitle(shift: Shift): string {
@@ -20,10 +20,15 @@ export function formatShiftTitle(shift: Shift): string {
 export function formatCompactShiftTitle(shift: Shift): string {
   const { startMinute, endMinute } = shift;
   if (startMinute === null || endMinute === null) return formatShiftTitle(shift);
-  const [startTime, startPeriod] = formatTime(startMinute).replace(':00', '').split(' ');
-  const endText = formatTime(endMinute).replace(':00', '');
-  const sharesPeriod = endText.endsWith(startPeriod) && !endsNextDay(startMinute, endMinute);
-  return sharesPeriod ? `${startTime} – ${endText}` : `${startTime} ${startPeriod} – ${endText}`;
+  const sharesMeridiem =
+    getMeridiem(startMinute) === getMeridiem(endMinute) && !endsNextDay(startMinute, endMinute);
+  const startText = sharesMeridiem ? formatClockDigits(startMinute) : formatTime(startMinute);
+  return `${startText} – ${formatTime(endMinute)}`.replaceAll(':00', '');
+}
+
+export function describeNewShift(shift: Shift): string {
+  const verb = isPlanned(shift) ? 'Planned' : 'Logged';
+  return `${verb} ${formatHours(getPaidMinutes(shift))} on ${formatDate(shift.date, 'weekdayMonthDay')}`;
 }
 
 /** Returns an empty string for a shift at the usual rate. Tips are not included. */

@@ -13,8 +13,3 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function formatList(items: readonly string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
-
-/** Returns the first code point, so that a leading emoji is not split. */
-export function getInitial(name: string): string {
-  return [...name][0].toUpperCase();
-}

@@ -1,6 +1,6 @@
 import { CASH_TIPS_RECEIVED_LABEL, getDeductionLabel } from './deductionLabels';
 import { DEDUCTION_COLORS } from '../constants/dataColors';
-import { createRow, createSubtotalRow, listSubtraction } from './explanations/rows';
+import { createRow, createSubtotalRow, listSubtractionRows } from './explanations/rows';
 import { formatDeduction } from './numberFormat';
 import type { PayStubRow } from './payStubRows';
 import type { YearSummary } from '../engine/reports/yearSummary';
@@ -13,7 +13,7 @@ export function listYearSummaryRows({
 }: YearSummary): PayStubRow[] {
   return [
     createSubtotalRow('Gross pay', gross),
-    ...listSubtraction(CASH_TIPS_RECEIVED_LABEL, cashTips),
+    ...listSubtractionRows(CASH_TIPS_RECEIVED_LABEL, cashTips),
     ...deductions.map((deduction) => ({
       label: getDeductionLabel(deduction),
       amount: formatDeduction(deduction.amount),

@@ -12,22 +12,24 @@ export type TabParamList = {
 };
 
 export interface ShiftEditorParams {
-  /** The values with which the form opens. Only `edit` and `addTips` refer to a stored shift. */
+  /** The values with which the form opens. Only in `edit` mode is the shift stored. */
   initialShift: Shift;
-  mode: 'create' | 'edit' | 'addTips' | 'clockOut';
+  mode: 'create' | 'edit' | 'clockOut';
+  warning?: string;
 }
 
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  JobEditor: { jobId: string } | undefined;
+  /** `correctionDate` is the effective date to suggest when correcting one past paycheck. */
+  JobEditor: { jobId: string; correctionDate?: IsoDate } | undefined;
   ShiftEditor: ShiftEditorParams;
   /** Opens the period that contains `date`. */
   PeriodDetail: { jobId: string; date: IsoDate; includesPlanned: boolean };
   Calendar: undefined;
   PlannedReview: undefined;
   YearSummary: { jobId: string | null };
-  TaxProfile: undefined;
+  TaxProfile: { correctionDate: IsoDate } | undefined;
   TaxTables: undefined;
   AppLock: undefined;
   Backup: undefined;

@@ -14,8 +14,11 @@ import type { PeriodEstimate } from '../engine/reports/periodEstimates';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useJobChoice } from '../hooks/useJobChoice';
-import { useQuickLogging } from '../hooks/useQuickLogging';
+import { useLogUsualShift } from '../hooks/useLogUsualShift';
+import { useOpenPeriod } from '../hooks/useOpenPeriod';
 import { useShiftActions } from '../hooks/useShiftActions';
+import { useShiftNavigation } from '../hooks/useShiftNavigation';
+import { useTimeClock } from '../hooks/useTimeClock';
 import { formatMoney } from '../lib/numberFormat';
 import { selectCalculator } from '../store/selectors/calculators';
 import {
@@ -24,8 +27,9 @@ import {
   selectUsualShifts,
 } from '../store/selectors/home';
 import {
+  selectActiveJobs,
   selectActiveShift,
-  selectJobsById,
+  selectJobs,
   selectTaxProfile,
   selectToday,
 } from '../store/selectors/records';
@@ -34,7 +38,8 @@ export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const figures = useAppSelector(selectHomeFigures);
-  const jobsById = useAppSelector(selectJobsById);
+  const hasJobs = useAppSelector(selectJobs).length > 0;
+  const activeJobs = useAppSelector(selectActiveJobs);
   const usualShifts = useAppSelector(selectUsualShifts);
   const pastPlannedShifts = useAppSelector(selectPastPlannedShifts);
   const { stateCode, stateRateOverride } = useAppSelector(selectTaxProfile);
@@ -44,20 +49,19 @@ export function HomeScreen(): ReactElement {
   );
   const chooseByJob = useJobChoice();
   const { markWorked } = useShiftActions();
-  const logging = useQuickLogging();
-  const hasActiveJobs = figures.currentEstimates.length > 0;
-
-  function openPeriod({ job, dates }: PeriodEstimate, includesPlanned = false): void {
-    navigation.navigate('PeriodDetail', { jobId: job.id, date: dates.start, includesPlanned });
-  }
+  const { openNewShift } = useShiftNavigation();
+  const openPeriod = useOpenPeriod();
+  const logUsualShift = useLogUsualShift();
+  const timeClock = useTimeClock();
+  const hasActiveJobs = activeJobs.length > 0;
 
   async function openNextPaycheck(estimates: readonly PeriodEstimate[]): Promise<void> {
     const items = estimates.map((estimate) => ({
       ...estimate,
-      description: `${formatMoney(estimate.worked.net)} estimated take-home`,
+      description: `${formatMoney(estimate.primary.net)} estimated take-home`,
     }));
     const choice = await chooseByJob('Which paycheck?', items);
-    if (choice) openPeriod(choice);
+    if (choice) openPeriod(choice.primary);
   }
 
   const header = (
@@ -65,7 +69,7 @@ export function HomeScreen(): ReactElement {
       <HomeHeadline
         nextPaycheck={figures.nextPaycheck}
         today={today}
-        hasJobs={jobsById.size > 0}
+        hasJobs={hasJobs}
         onOpenPaycheck={openNextPaycheck}
         onOpenCalendar={() => navigation.navigate('Calendar')}
       />
@@ -79,24 +83,23 @@ export function HomeScreen(): ReactElement {
         <ActiveShiftCard
           activeShift={activeShift}
           calculator={activeCalculator}
-          onSetBreak={logging.setOnBreak}
-          onClockOut={() => logging.clockOut(activeShift)}
-          onDiscard={logging.discardClockedShift}
+          onSetBreak={timeClock.setOnBreak}
+          onClockOut={() => timeClock.clockOut(activeShift)}
+          onDiscard={timeClock.confirmDiscard}
         />
       )}
       {hasActiveJobs ? (
         <QuickLogChips
           usualShifts={usualShifts}
-          jobsById={jobsById}
+          activeJobs={activeJobs}
+          today={today}
           canClockIn={!activeShift}
-          onClockIn={logging.clockIn}
-          onLog={logging.logUsualShift}
+          onClockIn={timeClock.clockIn}
+          onLog={logUsualShift}
+          onAddShift={openNewShift}
         />
       ) : (
-        <NoJobsState
-          hasArchivedJobs={jobsById.size > 0}
-          onAddJob={() => navigation.navigate('JobEditor')}
-        />
+        <NoJobsState hasArchivedJobs={hasJobs} onAddJob={() => navigation.navigate('JobEditor')} />
       )}
       {pastPlannedShifts.length > 0 && (
         <PastPlannedPrompt
@@ -120,7 +123,7 @@ export function HomeScreen(): ReactElement {
       <UpcomingPaydays
         estimates={figures.upcomingEstimates}
         laterCount={figures.laterPaycheckCount}
-        onOpenPeriod={(estimate) => openPeriod(estimate, estimate.plannedMinutes > 0)}
+        onOpenPeriod={openPeriod}
         onOpenHistory={() => navigation.navigate('Tabs', { screen: 'History' })}
       />
     </HomeFrame>

@@ -20,7 +20,8 @@ import { useBlankJob } from '../hooks/useBlankJob';
 import { useDialogs } from '../hooks/useDialogs';
 import { useEditorForm } from '../hooks/useEditorForm';
 import { useEffectiveDatePrompts } from '../hooks/useEffectiveDatePrompts';
-import { rebaseForm } from '../hooks/useModelForm';
+import { useJobArchiving } from '../hooks/useJobArchiving';
+import { replaceInitialValues } from '../hooks/useModelForm';
 import { useSave } from '../hooks/useSave';
 import { formatCount } from '../lib/numberFormat';
 import { describeJobTerms, summarizeJobPay } from '../lib/termsFormat';
@@ -40,7 +41,8 @@ export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>): ReactEleme
   const job = calculator?.job ?? blankJob;
   const versions = listVersions<JobTerms>(getVersionedTerms(job));
   const runSave = useSave();
-  const { requestConfirmation, showToast } = useDialogs();
+  const { requestConfirmation } = useDialogs();
+  const toggleJobArchived = useJobArchiving();
   const { resolveJobEdit } = useEffectiveDatePrompts();
 
   const { formik, closeScreen } = useEditorForm(JOB_FORM, job, async (editedJob) => {
@@ -51,13 +53,11 @@ export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>): ReactEleme
   async function removeJobVersion(versionIndex: number): Promise<void> {
     const changedJob = { ...job, ...removeVersion<JobTerms>(getVersionedTerms(job), versionIndex) };
     if ((await runSave(saveJob(changedJob))).isSaved)
-      await rebaseForm(formik, JOB_FORM.createValues(changedJob));
+      await replaceInitialValues(formik, JOB_FORM.createValues(changedJob));
   }
 
   async function toggleArchived(): Promise<void> {
-    if (!(await runSave(saveJob({ ...job, archived: !job.archived }))).isSaved) return;
-    showToast({ message: job.archived ? 'Job restored' : 'Job archived. It stays in History.' });
-    if (!formik.dirty) closeScreen();
+    if ((await toggleJobArchived(job)) && !formik.dirty) closeScreen();
   }
 
   async function confirmDeletion({ sortedShifts }: PayCalculator): Promise<void> {

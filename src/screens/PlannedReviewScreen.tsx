@@ -15,6 +15,7 @@ import type { Shift } from '../engine/records';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useListContentStyle } from '../hooks/useListContentStyle';
+import { usePressThrottle } from '../hooks/usePressThrottle';
 import { useShiftActions } from '../hooks/useShiftActions';
 import { useShiftNavigation } from '../hooks/useShiftNavigation';
 import { formatDate } from '../lib/dateFormat';
@@ -28,8 +29,9 @@ export function PlannedReviewScreen(): ReactElement {
   const shifts = useAppSelector(selectPastPlannedShifts);
   const jobsById = useAppSelector(selectJobsById);
   const contentStyle = useListContentStyle('stack');
-  const { markWorked, removeShifts } = useShiftActions();
+  const { markWorked, deleteWithUndo } = useShiftActions();
   const { openShift } = useShiftNavigation();
+  const throttlePress = usePressThrottle();
 
   function renderShift({ item: shift }: { item: Shift }): ReactElement {
     const dateText = formatDate(shift.date, 'monthDay', today);
@@ -38,7 +40,7 @@ export function PlannedReviewScreen(): ReactElement {
         <ShiftRow
           shift={shift}
           context={joinDetails(dateText, jobsById.get(shift.jobId)?.name)}
-          onPress={openShift}
+          onPress={() => openShift({ ...shift, status: 'worked' })}
         />
         <View style={[layoutStyles.listRow, layoutStyles.chipRow]}>
           <Chip
@@ -46,14 +48,14 @@ export function PlannedReviewScreen(): ReactElement {
             label="Didn’t work"
             accessibleLabel={`Didn’t work ${dateText}`}
             leading={<Icon name="close" size={18} color="error" />}
-            onPress={() => removeShifts([shift])}
+            onPress={() => throttlePress(() => deleteWithUndo([shift]))}
           />
           <Chip
             isStretched
             label="I worked it"
             accessibleLabel={`I worked it, ${dateText}`}
             leading={<Icon name="check" size={18} color="success" />}
-            onPress={() => markWorked([shift])}
+            onPress={() => throttlePress(() => markWorked([shift]))}
           />
         </View>
       </ListCard>
@@ -61,7 +63,11 @@ export function PlannedReviewScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<ScreenHeader title="Review planned shifts" />} isScrollable={false}>
+    <Screen
+      header={<ScreenHeader title="Review planned shifts" />}
+      isScrollable={false}
+      footer={shifts.length === 0 && <Button label="Done" onPress={navigation.goBack} />}
+    >
       <FlatList
         data={shifts}
         renderItem={renderShift}
@@ -77,9 +83,7 @@ export function PlannedReviewScreen(): ReactElement {
             tone="success"
             title="You’re all caught up"
             message="No past shift is still marked as planned."
-          >
-            <Button label="Done" onPress={navigation.goBack} />
-          </EmptyState>
+          />
         }
       />
     </Screen>

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { FormTextField } from '../components/form/FormTextField';
 import { JobChips } from '../components/jobs/JobChips';
 import { BreakField } from '../components/shifts/BreakField';
+import { DifferentialSuggestion } from '../components/shifts/DifferentialSuggestion';
+import { OptionalTipFields } from '../components/shifts/OptionalTipFields';
 import { ShiftDateField } from '../components/shifts/ShiftDateField';
 import { ShiftImpactSummary } from '../components/shifts/ShiftImpactSummary';
 import { ShiftOptionRows } from '../components/shifts/ShiftOptionRows';
 import { ShiftTimeFields } from '../components/shifts/ShiftTimeFields';
-import { ShiftTipFields } from '../components/shifts/ShiftTipFields';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
@@ -33,7 +34,7 @@ import { selectJobs, selectToday, selectWeekStart } from '../store/selectors/rec
 const TITLES: Record<ShiftEditorParams['mode'], string> = {
   create: 'New shift',
   edit: 'Edit shift',
-  addTips: 'Add tips',
+
   clockOut: 'Clock out',
 };
 
@@ -47,12 +48,10 @@ function describeBlockedSave(errors: FormikErrors<ShiftFormValues>, shiftCount: 
 }
 
 export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactElement {
-  const { mode, initialShift } = route.params;
-  const isStored = mode === 'edit' || mode === 'addTips';
-  const { formik, draft, countRepeatedShifts, changeJob, deleteShift } = useShiftEditor(
-    initialShift,
-    isStored
-  );
+  const { mode, initialShift, warning } = route.params;
+  const isStored = mode === 'edit';
+  const { formik, draft, suggestedDifferential, listRepeatedShifts, changeJob, deleteAndClose } =
+    useShiftEditor(initialShift, isStored);
   const { jobId, status, repeatRule } = formik.values;
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
@@ -61,13 +60,16 @@ export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactE
   );
   const calculator = useAppSelector((state) => selectCalculator(state, jobId));
 
-  const impact =
-    calculator && formik.isValid && hasValidPaidMinutes(draft)
-      ? calculateShiftImpact(calculator, draft)
-      : null;
-  const shiftCount = repeatRule ? countRepeatedShifts(repeatRule) : 1;
+  const shifts = repeatRule ? listRepeatedShifts(repeatRule) : [draft];
+  const shiftCount = shifts.length;
+  const canSave = formik.isValid && hasValidPaidMinutes(draft) && shiftCount > 0;
   const deleteButton = isStored && (
-    <IconButton icon="trash-can-outline" color="error" label="Delete shift" onPress={deleteShift} />
+    <IconButton
+      icon="trash-can-outline"
+      color="error"
+      label="Delete shift"
+      onPress={deleteAndClose}
+    />
   );
 
   return (
@@ -75,11 +77,11 @@ export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactE
       header={<ScreenHeader isEditor title={TITLES[mode]} action={deleteButton} />}
       footer={
         <>
-          {impact && shiftCount > 0 ? (
+          {calculator && canSave ? (
             <ShiftImpactSummary
               paidMinutes={getPaidMinutes(draft)}
-              impact={impact}
-              shiftCount={shiftCount}
+              impact={calculateShiftImpact(calculator, shifts[0])}
+              isRepeating={shiftCount > 1}
             />
           ) : (
             <AppText variant="secondary" color="error">
@@ -88,15 +90,15 @@ export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactE
           )}
           <Button
             label={shiftCount > 1 ? `Save ${formatCount(shiftCount, 'shift')}` : 'Save shift'}
-            isDisabled={!formik.isValid || formik.isSubmitting || shiftCount === 0}
+            isDisabled={!canSave || formik.isSubmitting}
             onPress={formik.submitForm}
           />
         </>
       }
     >
-      {mode === 'clockOut' && (
+      {warning && (
         <Notice icon="clock-alert-outline" tone="warning">
-          The clock ran for more than 16 hours. Set the time you really finished.
+          {warning}
         </Notice>
       )}
       <JobChips jobs={jobs} selectedJobId={jobId} onSelect={changeJob} />
@@ -111,9 +113,9 @@ export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactE
           <ShiftDateField today={today} />
           <ShiftTimeFields durationMinutes={draft.durationMinutes} />
           <BreakField />
-          <ShiftTipFields
+          <DifferentialSuggestion differential={suggestedDifferential} />
+          <OptionalTipFields
             isTippedJob={calculator ? isTippedOnDate(calculator.job, draft.date) : false}
-            hasAutoFocus={mode === 'addTips'}
           />
           <FormTextField
             name="note"
@@ -123,7 +125,12 @@ export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactE
             showsErrorImmediately
           />
         </Card>
-        <ShiftOptionRows weekStart={weekStart} countRepeatedShifts={countRepeatedShifts} />
+        <ShiftOptionRows
+          weekStart={weekStart}
+          shiftCount={shiftCount}
+          isInSeries={initialShift.seriesId !== undefined}
+          listRepeatedShifts={listRepeatedShifts}
+        />
       </FormikProvider>
     </Screen>
   );

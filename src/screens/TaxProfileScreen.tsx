@@ -10,13 +10,14 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SectionLabel } from '../components/ui/SectionLabel';
 import { FutureVersionNotice } from '../components/versions/FutureVersionNotice';
 import { VersionList } from '../components/versions/VersionList';
+import { getChangedFields } from '../engine/collections';
 import type { TaxTerms } from '../engine/records';
-import { getChangedFields, listVersions, removeVersion } from '../engine/versions';
+import { listVersions, removeVersion } from '../engine/versions';
 import { createTaxProfileForm } from '../forms/taxProfileForm';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useEditorForm } from '../hooks/useEditorForm';
 import { useEffectiveDatePrompts } from '../hooks/useEffectiveDatePrompts';
-import { rebaseForm } from '../hooks/useModelForm';
+import { replaceInitialValues } from '../hooks/useModelForm';
 import { useSave } from '../hooks/useSave';
 import { describeTaxTerms, summarizeTaxTerms } from '../lib/termsFormat';
 import { selectTaxProfile, selectToday } from '../store/selectors/records';
@@ -38,7 +39,7 @@ export function TaxProfileScreen(): ReactElement {
   async function removeProfileVersion(versionIndex: number): Promise<void> {
     const changedProfile = removeVersion<TaxTerms>(taxProfile, versionIndex);
     if ((await runSave(saveTaxProfile(changedProfile))).isSaved)
-      await rebaseForm(formik, form.createValues(changedProfile));
+      await replaceInitialValues(formik, form.createValues(changedProfile));
   }
 
   return (

@@ -8,6 +8,7 @@ import {
   decodeTaxProfile,
   SETTINGS_GUARDS,
 } from './recordDecoders';
+import { getChangedFields } from '../engine/collections';
 import {
   DEFAULT_SHIFT_PAY,
   OPTIONAL_JOB_DEFAULTS,
@@ -15,7 +16,7 @@ import {
 } from '../engine/defaults';
 import type { Shift, TaxProfile } from '../engine/records';
 import { compareShifts } from '../engine/shifts';
-import { getChangedFields, type Versioned } from '../engine/versions';
+import { type Versioned } from '../engine/versions';
 
 export interface DecodeResult<Value> {
   /** The valid part of the input. */

@@ -48,9 +48,9 @@ const isWeekday = createIntegerGuard(0, 6);
 const isPayType = createEnumGuard(PAY_TYPES);
 const isShiftStatus = createEnumGuard(SHIFT_STATUSES);
 
-type JobIdentity = Omit<Job, keyof Versioned<JobTerms>>;
+type UnversionedJobFields = Omit<Job, keyof Versioned<JobTerms>>;
 
-const JOB_IDENTITY_GUARDS: FieldGuards<JobIdentity> = {
+const UNVERSIONED_JOB_GUARDS: FieldGuards<UnversionedJobFields> = {
   id: isNonEmptyString,
   name: (value) => isNonEmptyString(value) && value.length <= MAX_JOB_NAME_LENGTH,
   color: isNonEmptyString,
@@ -141,9 +141,9 @@ function decodeVersionedTerms<Terms>(
 }
 
 export function decodeJob(value: unknown): Job | null {
-  const identity = decodeFields<JobIdentity>(value, JOB_IDENTITY_GUARDS);
+  const unversionedFields = decodeFields<UnversionedJobFields>(value, UNVERSIONED_JOB_GUARDS);
   const terms = decodeVersionedTerms<JobTerms>(value, JOB_TERM_GUARDS, OPTIONAL_JOB_DEFAULTS);
-  return identity && terms && { ...identity, ...terms };
+  return unversionedFields && terms && { ...unversionedFields, ...terms };
 }
 
 export function decodeTaxProfile(value: unknown): TaxProfile | null {

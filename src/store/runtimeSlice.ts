@@ -7,8 +7,9 @@ export type LaunchFailure = 'unreadable' | 'newerVersion';
 
 interface RuntimeState {
   launchStatus: 'loading' | 'ready' | LaunchFailure;
-  /** The device's local date. Launch sets it. */
+  /** The device's local date and hour. Launch sets them. */
   today: IsoDate;
+  hourOfDay: number;
   isRestorePending: boolean;
   /** The corrupt keys that the user has not been told about yet. */
   unreportedCorruptKeys: StorageKey[];
@@ -17,6 +18,7 @@ interface RuntimeState {
 const INITIAL_STATE: RuntimeState = {
   launchStatus: 'loading',
   today: SUPPORTED_DATES.start,
+  hourOfDay: 0,
   isRestorePending: false,
   unreportedCorruptKeys: [],
 };

@@ -20,6 +20,11 @@ describe('the next paycheck', () => {
     expect(getNextPaycheck()).toHaveTextContent(/Fri, Jan 15\$147\.76in 2 days/);
   });
 
+  test('leads with the planned figure when nothing is worked yet', async () => {
+    await renderApp({ shifts: createJanuaryShifts([15], { status: 'planned' }) });
+    expect(getNextPaycheck()).toHaveTextContent(/\$147\.76.*\$0\.00 worked so far/);
+  });
+
   test('includes an archived job', async () => {
     await renderApp({ jobs: [createJob({ archived: true })], shifts: [createShift()] });
     expect(getNextPaycheck()).toHaveTextContent(/\$147\.76/);
@@ -63,8 +68,8 @@ test('upcoming paydays include planned shifts', async () => {
     ],
   });
   expect(listControlLabels(/^Fri, Jan/)).toEqual([
-    'Fri, Jan 22, Example job, $147.76, take-home',
-    'Fri, Jan 29, Example job, $73.88, with planned',
+    'Fri, Jan 22, Example job, $147.76, est. take-home',
+    'Fri, Jan 29, Example job, $73.88, est. with planned',
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { renderApp } from '../support/appHarness';
+import { advanceTime, renderApp } from '../support/appHarness';
 import { createJanuaryShifts, createShift } from '../support/factories';
 import { readStoredData } from '../support/fakeServices';
 import { expectText, pressControls } from '../support/interactions';
@@ -21,10 +21,35 @@ test('one tap confirms a past planned week', async () => {
 
 test('the review confirms or deletes one shift at a time', async () => {
   const services = await renderApp({ shifts: PAST_PLANNED_WEEK.slice(0, 2) });
-  await pressControls('Review', 'Didn’t work Jan 4', 'I worked it, Jan 5');
+  await pressControls('Review', 'Didn’t work Jan 4');
+  await advanceTime(1_000);
+  await pressControls('I worked it, Jan 5');
   expect(readStoredData(services, 'shifts')).toMatchObject([
     { date: '2027-01-05', status: 'worked' },
   ]);
+});
+
+test('a shift that is corrected from the review becomes worked', async () => {
+  const services = await renderApp({ shifts: PAST_PLANNED_WEEK.slice(0, 1) });
+  await pressControls('Review', /^Mon, Jan 4/, '30 minutes', 'Save shift');
+  expect(readStoredData(services, 'shifts')).toMatchObject([
+    { breakMinutes: 30, status: 'worked' },
+  ]);
+});
+
+test.each([
+  [/^Yes, replace/, ['worked']],
+  [/^No, keep both/, ['planned', 'worked']],
+])('logging over a planned shift with %p leaves %p', async (answer, expectedStatuses) => {
+  const services = await renderApp({ shifts: createJanuaryShifts([13], { status: 'planned' }) });
+  await pressControls('Add shift', 'Save shift', answer);
+  expect(listStoredValues(services, 'status').sort()).toEqual(expectedStatuses);
+});
+
+test('archiving a job offers to delete its planned shifts', async () => {
+  const services = await renderApp({ shifts: [createShift(), ...PLANNED_SERIES] });
+  await pressControls('Jobs', /^Example job/, 'Archive job', 'Delete');
+  expect(listStoredValues(services, 'status')).toEqual(['worked']);
 });
 
 test('marking a whole period says when it includes future shifts', async () => {
@@ -63,7 +88,13 @@ test.each([
   ['Delete this and 1 later repeat', ['2027-01-14']],
 ])('"%s" on the second of three repeats leaves %p', async (answer, expectedDates) => {
   const services = await renderApp({ shifts: PLANNED_SERIES });
-  await pressControls('Calendar', /^Thursday, January 21/, /^Thu, Jan 21/, 'Delete shift', answer);
+  await pressControls(
+    'Calendar',
+    /^Thursday, January 21/,
+    /^Thu, Jan 21/,
+    'Delete shift',
+    new RegExp(`^${answer}`)
+  );
   expect(listStoredValues(services, 'date')).toEqual(expectedDates);
 });
 

@@ -4,6 +4,7 @@ import { rejectCalls } from '../support/fakeServices';
 import {
   expectLabels,
   expectText,
+  getControl,
   listControlLabels,
   pressControls,
 } from '../support/interactions';
@@ -32,7 +33,7 @@ describe('the History chart', () => {
     expectLabels('January 2027, $184.70');
   });
 
-  test('headlines the selected bar', async () => {
+  test('shows the total of the selected bar', async () => {
     await pressControls('December 2026, $147.76');
     expectText('Estimated take-home in December 2026');
   });
@@ -54,7 +55,7 @@ describe('History with five planned-only periods', () => {
   });
 
   test('shows the later ones on request', async () => {
-    await pressControls('Show 2 later upcoming periods');
+    await pressControls('Show 2 later periods');
     expect(listControlLabels(/gross/)).toHaveLength(5);
   });
 });
@@ -119,4 +120,13 @@ describe('CSV files', () => {
     await pressControls(/^Next paycheck/, 'Save a timesheet');
     expectText('Couldn’t save the file');
   });
+});
+
+test('a History row names its job when two jobs share an initial', async () => {
+  await renderApp({
+    jobs: [createJob(), createJob({ id: 'job-2', name: 'Eatery' })],
+    shifts: [createShift()],
+  });
+  await pressControls('History');
+  expect(getControl(/gross/)).toHaveTextContent(/Example job/);
 });

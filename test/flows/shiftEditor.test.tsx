@@ -59,6 +59,12 @@ describe('a new shift', () => {
     });
   });
 
+  test('offers the differential of a similar shift', async () => {
+    await openNewShift({ shifts: [createShift({ ...MORNING_TIMES, differentialPerHour: '5' })] });
+    await pressControls(/differential\. Add it/);
+    expectLabels('Pay for this shift, +$5.00/h');
+  });
+
   test('is stored once after a double tap on Save', async () => {
     const services = await openNewShift();
     await doublePressControl('Save shift');
@@ -114,6 +120,12 @@ describe('a future date', () => {
 });
 
 describe('confirmations', () => {
+  test('a second shift with the same duration and date asks first', async () => {
+    await openNewShift({ shifts: createJanuaryShifts([13]) });
+    await pressControls('Save shift');
+    expectText('You already logged 8 hours at Example job on Wed, Jan 13.');
+  });
+
   test('equal start and end times ask about a 24-hour shift', async () => {
     await openNewShift();
     await pickTimes('09:00', '09:00');
@@ -166,6 +178,17 @@ describe('the live estimate', () => {
     await enterShift('2027-01-13', '7h 30m');
     expectText('7.5 h paid');
     expectText('$138.52');
+  });
+
+  test('says when tax on cash tips lowers the paycheck', async () => {
+    await renderApp({
+      jobs: [createJob({ hourlyRate: '2', tippedMinimumWage: '7.25' })],
+      shifts: [createShift()],
+    });
+    await enterShift('2027-01-13', '2');
+    await fillFields({ 'Cash tips': '180' });
+    // Net falls from 16.00 − 1.22 to 20.00 − 15.30.
+    expectText('Tax on cash tips takes an estimated $10.08 off your paycheck');
   });
 
   test('says when the shift brings overtime', async () => {

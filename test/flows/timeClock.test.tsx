@@ -1,5 +1,5 @@
 import { renderApp, restartApp, suspendApp } from '../support/appHarness';
-import { createJob } from '../support/factories';
+import { createJob, createShift } from '../support/factories';
 import { readStoredData } from '../support/fakeServices';
 import { expectText, getControl, pickValue, pressControls } from '../support/interactions';
 
@@ -52,7 +52,7 @@ test('the running time and pay survive a restart', async () => {
   await suspendApp(2 * HOUR_MS);
   await restartApp(services);
   expectText('2:00:00');
-  expectText('$36.94');
+  expectText('$40.00');
 });
 
 test('a discarded shift is not logged', async () => {
@@ -96,4 +96,45 @@ test('for a tipped job, the clock-out toast offers to add tips', async () => {
   await suspendApp(HOUR_MS);
   await pressControls('Clock out');
   expect(getControl('Add tips')).toBeOnTheScreen();
+});
+
+test('a clocked shift replaces its planned shift and takes its pay', async () => {
+  const plannedShift = createShift({
+    date: '2027-01-13',
+    startMinute: 720,
+    endMinute: 1200,
+    status: 'planned',
+    payType: 'premium',
+  });
+  const services = await clockIn({ shifts: [plannedShift] });
+  await suspendApp(6 * HOUR_MS);
+  await pressControls('Clock out');
+  expect(readStoredData(services, 'shifts')).toMatchObject([
+    { status: 'worked', durationMinutes: 360, payType: 'premium' },
+  ]);
+});
+
+test('an unplanned clocked shift takes the differential of a similar shift', async () => {
+  const services = await clockIn({
+    shifts: [createShift({ startMinute: 690, endMinute: 1170, differentialPerHour: '5' })],
+  });
+  await suspendApp(HOUR_MS);
+  await pressControls('Clock out');
+  expect(readStoredData(services, 'shifts')[1].differentialPerHour).toBe('5');
+});
+
+test('undoing a clock-out resumes the clock', async () => {
+  await clockIn();
+  await suspendApp(HOUR_MS);
+  await pressControls('Clock out', 'Undo');
+  expectText('1:00:00');
+});
+
+test('a break that was never ended opens the editor', async () => {
+  await clockIn();
+  await suspendApp(HOUR_MS);
+  await pressControls('Take a break');
+  await suspendApp(6 * HOUR_MS);
+  await pressControls('Clock out');
+  expectText('Your break ran for 6 hours. Set how long it really was.');
 });

@@ -38,7 +38,7 @@ test('the tap marks the same shift as worked when it is planned for today', asyn
   ]);
 });
 
-test('the chip goes away once its shift is logged', async () => {
+test('the chip is removed once its shift is logged', async () => {
   await renderApp({ shifts: [createShift(USUAL_TIMES)] });
   await pressControls(USUAL_CHIP);
   expect(queryControl(USUAL_CHIP)).toBeNull();
@@ -63,6 +63,12 @@ test('for a tipped job, the toast leads to the tip fields', async () => {
   });
   await pressControls(USUAL_CHIP, 'Add tips');
   await fillFields({ 'Tips on paycheck': '64.5' });
-  await pressControls('Save shift');
+  await pressControls('Save');
   expect(readStoredData(services, 'shifts').slice(1)).toMatchObject([{ paycheckTips: '64.5' }]);
+});
+
+test('the second tap of a double tap does not log the chip that moved under it', async () => {
+  const services = await renderApp({ shifts: [createShift(USUAL_TIMES), createShift()] });
+  await pressControls(USUAL_CHIP, /^Log 8 hours/);
+  expect(readStoredData(services, 'shifts')).toHaveLength(3);
 });

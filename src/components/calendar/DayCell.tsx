@@ -70,7 +70,11 @@ export function DayCell({
             {getDayOfMonth(date)}
           </AppText>
         </View>
-        {isPayday && <PaydayMarker />}
+        {isPayday && (
+          <View style={styles.paydayMarker}>
+            <PaydayMarker />
+          </View>
+        )}
       </View>
       {totals.slice(0, MAX_PILL_COUNT).map(({ key, job, status, minutes }) => (
         <HoursPill
@@ -99,6 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 10,
     borderColor: 'transparent',
   },
+  paydayMarker: { position: 'absolute', top: -3, right: -3 },
   selectedCell: { borderColor: colors.primary },
   dayRow: {
     flexDirection: 'row',
@@ -108,8 +113,8 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 22,
   },
   today: {
-    width: 24,
-    height: 22,
+    minWidth: 24,
+    minHeight: 22,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 11,

@@ -36,8 +36,8 @@ export function MonthGrid({ month, weekStart, renderDay }: MonthGridProps): Reac
   const weeks = [...groupByKey(gridDates, (date) => getStartOfWeek(date, weekStart))];
   const legendColors = { solid: colors.textSecondary, container: colors.border };
   const legendItems = [
-    { label: 'Worked', symbol: <HoursPill text="h" colors={legendColors} isPlanned={false} /> },
-    { label: 'Planned', symbol: <HoursPill text="h" colors={legendColors} isPlanned /> },
+    { label: 'Worked', symbol: <HoursPill text="8 h" colors={legendColors} isPlanned={false} /> },
+    { label: 'Planned', symbol: <HoursPill text="8 h" colors={legendColors} isPlanned /> },
     { label: 'Payday', symbol: <PaydayMarker /> },
   ];
   return (

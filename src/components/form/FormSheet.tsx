@@ -1,11 +1,9 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 
-import { DISCARD_CONFIRMATION } from './discardConfirmation';
 import type { FormDefinition } from '../../forms/formDefinition';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useModelForm } from '../../hooks/useModelForm';
-import { useRegisterChangedForm } from '../../hooks/useUnfinishedTasks';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
@@ -31,15 +29,10 @@ export function FormSheet<Model, Values extends FormikValues>({
   saveModel,
   onClose,
 }: FormSheetProps<Model, Values>): ReactElement {
-  const { requestConfirmation } = useDialogs();
   const formik = useModelForm(form, model, async (editedModel) => {
     if (!saveModel || (await saveModel(editedModel))) onClose(editedModel);
   });
-  useRegisterChangedForm(formik.dirty);
-
-  async function dismissSheet(): Promise<void> {
-    if (!formik.dirty || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose(null);
-  }
+  const confirmLeaving = useDiscardConfirmation(formik.dirty);
 
   const footer = (
     <Button
@@ -49,7 +42,7 @@ export function FormSheet<Model, Values extends FormikValues>({
     />
   );
   return (
-    <Sheet title={title} footer={footer} onDismiss={dismissSheet}>
+    <Sheet title={title} footer={footer} onDismiss={() => confirmLeaving(() => onClose(null))}>
       <FormikProvider value={formik}>{fields}</FormikProvider>
     </Sheet>
   );

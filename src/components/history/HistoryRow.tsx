@@ -1,26 +1,39 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import type { IsoDate } from '../../engine/dates';
+import type { PayPeriod } from '../../engine/paycheck';
 import type { PayStub } from '../../engine/records';
 import type { PeriodReference } from '../../engine/reports/periodEstimates';
 import { describeHistoryPeriod } from '../../lib/historyRows';
 import { JobRow } from '../jobs/JobRow';
 
 interface HistoryRowProps {
-  period: PeriodReference;
+  reference: PeriodReference;
   payStubs: readonly PayStub[];
   today: IsoDate;
-  onOpen: (period: PeriodReference, includesPlanned: boolean) => void;
+  showsJobName: boolean;
+  onOpenPeriod: (period: PayPeriod) => void;
 }
 
 /** Calculates its period when it is rendered, so only the visible rows cost time. */
-export function HistoryRow({ period, payStubs, today, onOpen }: HistoryRowProps): ReactElement {
-  const { includesPlanned, ...texts } = describeHistoryPeriod(period, payStubs, today);
+export function HistoryRow({
+  reference,
+  payStubs,
+  today,
+  showsJobName,
+  onOpenPeriod,
+}: HistoryRowProps): ReactElement {
+  const { job } = reference.calculator;
+  const { period, subtitle, ...texts } = useMemo(
+    () => describeHistoryPeriod(reference, payStubs, today),
+    [reference, payStubs, today]
+  );
   return (
     <JobRow
-      job={period.calculator.job}
+      job={job}
       {...texts}
-      onPress={() => onOpen(period, includesPlanned)}
+      subtitle={showsJobName ? `${job.name}\n${subtitle}` : subtitle}
+      onPress={() => onOpenPeriod(period)}
     />
   );
 }

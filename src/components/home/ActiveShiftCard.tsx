@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { MS_PER_SECOND } from '../../engine/dates';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../engine/dates';
+import { inheritHourlyPay } from '../../engine/logging/inheritedPay';
 import { calculateShiftImpact } from '../../engine/logging/shiftImpact';
 import { convertToShift, getBreakMs, getPaidMs } from '../../engine/logging/timeClock';
 import type { PayCalculator } from '../../engine/payCalculator';
 import type { ActiveShift } from '../../engine/records';
 import { getPaidMinutes } from '../../engine/shifts';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useJobColors } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { formatDate, formatTime } from '../../lib/dateFormat';
 import { formatMoney, formatTimer } from '../../lib/numberFormat';
 import { joinDetails } from '../../lib/text';
@@ -43,17 +44,25 @@ export function ActiveShiftCard({
 }: ActiveShiftCardProps): ReactElement {
   const now = useCurrentTime(MS_PER_SECOND);
   const { job } = calculator;
-  const { solid } = useJobColors(job);
+  const { colors } = useTheme();
   const isOnBreak = activeShift.breakStartedAt !== null;
-  const shift = convertToShift(activeShift, now);
-  const impact = getPaidMinutes(shift) > 0 ? calculateShiftImpact(calculator, shift) : null;
+  // The timer advances every second, but pay changes only with the minute.
+  const currentMinuteStart = now - (now % MS_PER_MINUTE);
+  const earnedGross = useMemo(() => {
+    const shift = inheritHourlyPay(
+      convertToShift(activeShift, currentMinuteStart),
+      calculator.sortedShifts
+    );
+    return getPaidMinutes(shift) > 0 ? calculateShiftImpact(calculator, shift).gross : 0;
+  }, [activeShift, calculator, currentMinuteStart]);
+  const { breakMinutes } = convertToShift(activeShift, now);
   const subtitle = joinDetails(
     `Clocked in ${formatDate(activeShift.date, 'weekday')} ${formatTime(activeShift.startMinute)}`,
-    !isOnBreak && shift.breakMinutes > 0 && `${shift.breakMinutes} min break`
+    !isOnBreak && breakMinutes > 0 && `${breakMinutes} min break`
   );
   return (
-    <Card style={{ borderColor: solid }}>
-      <View style={layoutStyles.row}>
+    <Card style={{ borderColor: colors.primary }}>
+      <View style={[layoutStyles.row, styles.header]}>
         <JobSummary job={job} title={job.name} subtitle={subtitle} />
         <IconButton
           icon="trash-can-outline"
@@ -74,10 +83,10 @@ export function ActiveShiftCard({
         </AppText>
         <View>
           <AppText variant="title" color="success" align="right" isTabular>
-            {formatMoney(impact?.takeHome ?? 0)}
+            {formatMoney(earnedGross)}
           </AppText>
           <AppText variant="caption" align="right">
-            est. take-home
+            est. gross so far
           </AppText>
         </View>
       </View>
@@ -97,3 +106,8 @@ export function ActiveShiftCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch area, with the card's padding.
+  header: { marginRight: -12 },
+});

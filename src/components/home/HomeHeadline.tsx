@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NextPaycheckAmount } from './NextPaycheckAmount';
 import { APP_NAME } from '../../constants/labels';
 import { GAP, MIN_TOUCH_SIZE } from '../../constants/theme';
 import type { IsoDate } from '../../engine/dates';
 import type { NextPaycheck, PeriodEstimate } from '../../engine/reports/periodEstimates';
-import { formatDate, formatDaysUntil } from '../../lib/dateFormat';
-import { formatCount, formatMoney } from '../../lib/numberFormat';
-import { formatList } from '../../lib/text';
+import { formatDate } from '../../lib/dateFormat';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { Emphasis } from '../ui/Emphasis';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
@@ -20,12 +17,6 @@ interface HomeHeadlineProps {
   hasJobs: boolean;
   onOpenPaycheck: (estimates: readonly PeriodEstimate[]) => void;
   onOpenCalendar: () => void;
-}
-
-function formatJobNames(estimates: readonly PeriodEstimate[]): string {
-  return estimates.length > 2
-    ? formatCount(estimates.length, 'job')
-    : formatList(estimates.map(({ job }) => job.name));
 }
 
 export function HomeHeadline({
@@ -42,22 +33,7 @@ export function HomeHeadline({
           <AppText weight="semibold" style={styles.title}>
             Next paycheck · {formatDate(nextPaycheck.payday, 'weekdayMonthDay')}
           </AppText>
-          <View style={styles.amountRow}>
-            <AppText variant="display">{formatMoney(nextPaycheck.net)}</AppText>
-            <Badge
-              label={formatDaysUntil(nextPaycheck.payday, today)}
-              tone="primary"
-              background="surface"
-            />
-          </View>
-          <AppText variant="secondary">
-            Estimated take-home · {formatJobNames(nextPaycheck.estimates)}
-          </AppText>
-          {nextPaycheck.plannedMinutes > 0 && (
-            <AppText variant="secondary">
-              <Emphasis>{formatMoney(nextPaycheck.netWithPlanned)}</Emphasis> with planned shifts
-            </AppText>
-          )}
+          <NextPaycheckAmount nextPaycheck={nextPaycheck} today={today} />
         </Touchable>
       ) : (
         <>
@@ -80,6 +56,5 @@ export function HomeHeadline({
 
 const styles = StyleSheet.create({
   title: { marginRight: MIN_TOUCH_SIZE, marginBottom: 6 },
-  amountRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
   calendarButton: { position: 'absolute', top: -11, right: -GAP },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_PADDING, GAP, MIN_TOUCH_SIZE } from '../../constants/theme';
+import type { PayPeriod } from '../../engine/paycheck';
 import type { PeriodEstimate } from '../../engine/reports/periodEstimates';
 import { useJobColors } from '../../hooks/useTheme';
 import { formatPeriodWithPayday } from '../../lib/dateFormat';
@@ -22,7 +23,7 @@ interface JobCardProps {
   estimate: PeriodEstimate;
   /** The job's periods that have ended and are not paid yet. */
   unpaidEstimates: readonly PeriodEstimate[];
-  onOpenPeriod: (estimate: PeriodEstimate) => void;
+  onOpenPeriod: (period: PayPeriod) => void;
 }
 
 export function JobCard({ estimate, unpaidEstimates, onOpenPeriod }: JobCardProps): ReactElement {
@@ -35,7 +36,7 @@ export function JobCard({ estimate, unpaidEstimates, onOpenPeriod }: JobCardProp
   ];
   return (
     <ListCard>
-      <Touchable onPress={() => onOpenPeriod(estimate)} style={styles.currentPeriod}>
+      <Touchable onPress={() => onOpenPeriod(estimate.primary)} style={styles.currentPeriod}>
         <View style={layoutStyles.row}>
           <JobSummary
             job={job}
@@ -74,13 +75,14 @@ export function JobCard({ estimate, unpaidEstimates, onOpenPeriod }: JobCardProp
       {unpaidEstimates.map((unpaid) => (
         <Touchable
           key={unpaid.dates.start}
-          aria-label={`Not paid yet, ${formatPeriodWithPayday(unpaid.dates)}, ${formatMoney(unpaid.worked.net)}`}
-          onPress={() => onOpenPeriod(unpaid)}
+          aria-label={`Not paid yet, ${formatPeriodWithPayday(unpaid.dates)}, ${formatMoney(unpaid.primary.net)}`}
+          onPress={() => onOpenPeriod(unpaid.primary)}
           style={[layoutStyles.listRow, styles.unpaidPeriod]}
         >
           <View style={layoutStyles.fill}>
             <DetailRow label={formatPeriodWithPayday(unpaid.dates)}>
-              <Emphasis color="primary">{formatMoney(unpaid.worked.net)}</Emphasis>
+              <Emphasis color="primary">{formatMoney(unpaid.primary.net)}</Emphasis>
+              {unpaid.primary.includesPlanned && ' planned'}
             </DetailRow>
           </View>
           <Icon name="chevron-right" size={18} color="primary" />

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { IsoDate } from '../../engine/dates';
 import { getTimeSlotKey } from '../../engine/logging/overlap';
 import type { Job, Shift } from '../../engine/records';
+import { usePressThrottle } from '../../hooks/usePressThrottle';
+import { hasAmbiguousInitial } from '../../lib/jobInitials';
 import { formatCompactShiftTitle } from '../../lib/shiftFormat';
 import { JobAvatar } from '../jobs/JobAvatar';
 import { Chip } from '../ui/Chip';
@@ -10,20 +13,42 @@ import { Icon } from '../ui/Icon';
 
 interface QuickLogChipsProps {
   usualShifts: readonly Shift[];
-  jobsById: ReadonlyMap<string, Job>;
+  activeJobs: readonly Job[];
+  today: IsoDate;
   canClockIn: boolean;
   onClockIn: () => void;
   onLog: (shift: Shift) => void;
+  onAddShift: () => void;
 }
 
 export function QuickLogChips({
   usualShifts,
-  jobsById,
+  activeJobs,
+  today,
   canClockIn,
   onClockIn,
   onLog,
+  onAddShift,
 }: QuickLogChipsProps): ReactElement | null {
+  const throttlePress = usePressThrottle();
   if (!canClockIn && usualShifts.length === 0) return null;
+
+  function renderUsualShift(shift: Shift): ReactElement | null {
+    const job = activeJobs.find(({ id }) => id === shift.jobId);
+    if (!job) return null;
+    const shortLabel = `Log ${formatCompactShiftTitle(shift)}${shift.date < today ? ' last night' : ''}`;
+    const fullLabel = `${shortLabel} at ${job.name}`;
+    return (
+      <Chip
+        key={getTimeSlotKey(shift)}
+        label={hasAmbiguousInitial(job, activeJobs) ? fullLabel : shortLabel}
+        accessibleLabel={fullLabel}
+        leading={<JobAvatar job={job} size={20} />}
+        onPress={() => throttlePress(() => onLog(shift))}
+      />
+    );
+  }
+
   return (
     <ChipScroller>
       {canClockIn && (
@@ -33,21 +58,14 @@ export function QuickLogChips({
           onPress={onClockIn}
         />
       )}
-      {usualShifts.map((shift) => {
-        const job = jobsById.get(shift.jobId);
-        const label = `Log ${formatCompactShiftTitle(shift)}`;
-        return (
-          job && (
-            <Chip
-              key={getTimeSlotKey(shift)}
-              label={label}
-              accessibleLabel={`${label} at ${job.name}`}
-              leading={<JobAvatar job={job} size={20} />}
-              onPress={() => onLog(shift)}
-            />
-          )
-        );
-      })}
+      {usualShifts.map(renderUsualShift)}
+      {usualShifts.length === 0 && (
+        <Chip
+          label="Enter a shift"
+          leading={<Icon name="plus-circle-outline" size={20} color="primary" />}
+          onPress={() => throttlePress(onAddShift)}
+        />
+      )}
     </ChipScroller>
   );
 }

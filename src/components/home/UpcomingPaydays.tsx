@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { PayPeriod } from '../../engine/paycheck';
 import type { PeriodEstimate } from '../../engine/reports/periodEstimates';
 import { formatDate } from '../../lib/dateFormat';
-import { formatCount, formatMoney } from '../../lib/numberFormat';
-import { JobRow } from '../jobs/JobRow';
+import { formatCount } from '../../lib/numberFormat';
+import { PaydayRow } from '../period/PaydayRow';
 import { ListCard } from '../ui/Card';
 import { SectionLabel } from '../ui/SectionLabel';
 import { TextButton } from '../ui/TextButton';
@@ -12,7 +13,7 @@ interface UpcomingPaydaysProps {
   estimates: readonly PeriodEstimate[];
   /** The number of later paychecks that `estimates` omits. */
   laterCount: number;
-  onOpenPeriod: (estimate: PeriodEstimate) => void;
+  onOpenPeriod: (period: PayPeriod) => void;
   onOpenHistory: () => void;
 }
 
@@ -28,14 +29,11 @@ export function UpcomingPaydays({
       <SectionLabel>Upcoming paydays · estimate</SectionLabel>
       <ListCard>
         {estimates.map((estimate) => (
-          <JobRow
+          <PaydayRow
             key={`${estimate.job.id}/${estimate.dates.start}`}
-            job={estimate.job}
             title={formatDate(estimate.dates.payday, 'weekdayMonthDay')}
-            subtitle={estimate.job.name}
-            amount={formatMoney(estimate.withPlanned.net)}
-            caption={estimate.plannedMinutes > 0 ? 'with planned' : 'take-home'}
-            onPress={() => onOpenPeriod(estimate)}
+            estimate={estimate}
+            onOpenPeriod={onOpenPeriod}
           />
         ))}
         {laterCount > 0 && (

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/theme';
 import type { Job } from '../../engine/records';
 import { useJobColors } from '../../hooks/useTheme';
-import { getInitial } from '../../lib/text';
+import { getJobInitial } from '../../lib/jobInitials';
 
 export function JobAvatar({ job, size = 38 }: { job: Job; size?: number }): ReactElement {
   const { solid, container } = useJobColors(job);
@@ -20,7 +20,7 @@ export function JobAvatar({ job, size = 38 }: { job: Job; size?: number }): Reac
         allowFontScaling={false}
         style={[styles.initial, { color: solid, fontSize: Math.max(11, size * 0.42) }]}
       >
-        {getInitial(job.name)}
+        {getJobInitial(job)}
       </Text>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { getJobColorPair } from '../../constants/dataColors';
 import type { Job } from '../../engine/records';
@@ -6,6 +7,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { Chip } from '../ui/Chip';
 import { ChipScroller } from '../ui/ChipScroller';
 import { Dot } from '../ui/Dot';
+
+/** At the default text size. It keeps one long name from hiding the other jobs. */
+const MAX_NAME_WIDTH = 150;
 
 interface JobChipsProps {
   jobs: readonly Job[];
@@ -22,10 +26,11 @@ export function JobChips({
   onSelectAll,
 }: JobChipsProps): ReactElement {
   const { scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   // Child 0 is the "All jobs" slot, whether or not it renders.
   const selectedChildIndex = jobs.findIndex(({ id }) => id === selectedJobId) + 1;
   return (
-    <ChipScroller groupLabel="Job" initialIndex={selectedChildIndex}>
+    <ChipScroller groupLabel="Job" selectedIndex={selectedChildIndex}>
       {onSelectAll && (
         <Chip
           role="radio"
@@ -39,6 +44,7 @@ export function JobChips({
           key={job.id}
           role="radio"
           label={job.name}
+          maxLabelWidth={MAX_NAME_WIDTH * fontScale}
           leading={<Dot color={getJobColorPair(job.color, scheme).solid} />}
           isSelected={job.id === selectedJobId}
           onPress={() => onSelect(job.id)}

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { WEEKDAY_NAMES } from '../../constants/labels';
 import { listWeekdays, type IsoDate } from '../../engine/dates';
-import type { RepeatRule } from '../../engine/logging/shiftCopies';
+import type { RepeatRule } from '../../engine/logging/repeat';
+import type { Shift } from '../../engine/records';
 import { getRepeatEndRange, readRepeatRule, type RepeatValues } from '../../forms/repeatForm';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { usePickers } from '../../hooks/usePickers';
@@ -27,18 +28,19 @@ const INTERVAL_OPTIONS = [
 interface RepeatFieldsProps {
   shiftDate: IsoDate;
   weekStart: number;
-  countRepeatedShifts: (rule: RepeatRule) => number;
+  listRepeatedShifts: (rule: RepeatRule) => Shift[];
 }
 
 export function RepeatFields({
   shiftDate,
   weekStart,
-  countRepeatedShifts,
+  listRepeatedShifts,
 }: RepeatFieldsProps): ReactElement {
   const { values, errors, setFieldValue } = useFormikContext<RepeatValues>();
   const { pickDate } = usePickers();
   const isNarrow = useIsNarrowLayout();
   const rule = readRepeatRule(values);
+  const shifts = rule ? listRepeatedShifts(rule) : [];
 
   function toggleWeekday(weekday: number): void {
     const otherWeekdays = values.weekdays.filter((selected) => selected !== weekday);
@@ -86,8 +88,9 @@ export function RepeatFields({
             onPress={pickEndDate}
           />
           <Notice icon="repeat">
-            Makes <Emphasis>{formatCount(countRepeatedShifts(rule), 'shift')}</Emphasis>. Future
-            ones are planned, and any you already have are skipped.
+            Makes <Emphasis>{formatCount(shifts.length, 'shift')}</Emphasis>
+            {shifts.length > 0 && `, starting ${formatDate(shifts[0].date, 'weekdayMonthDay')}`}.
+            Future ones are planned, and any you already have are skipped.
           </Notice>
         </>
       )}

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 
 import type { IsoDate } from '../../engine/dates';
-import { fitRepeatRule } from '../../forms/repeatForm';
+import { clampRepeatEndDate } from '../../forms/repeatForm';
 import type { ShiftFormValues } from '../../forms/shiftForm';
 import { usePickers } from '../../hooks/usePickers';
 import { formatRelativeDate } from '../../lib/dateFormat';
@@ -16,7 +16,7 @@ export function ShiftDateField({ today }: { today: IsoDate }): ReactElement {
   async function pickShiftDate(): Promise<void> {
     const date = await pickDate('Date', values.date);
     if (!date) return;
-    const repeatRule = values.repeatRule && fitRepeatRule(values.repeatRule, date);
+    const repeatRule = values.repeatRule && clampRepeatEndDate(values.repeatRule, date);
     await setValues((currentValues) => ({ ...currentValues, date, repeatRule }));
   }
 

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ShiftImpact } from '../../engine/logging/shiftImpact';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { formatHours, formatMoney } from '../../lib/numberFormat';
 import { AppText } from '../ui/AppText';
 import { Emphasis } from '../ui/Emphasis';
@@ -10,25 +12,37 @@ import { layoutStyles } from '../ui/layoutStyles';
 interface ShiftImpactSummaryProps {
   paidMinutes: number;
   impact: ShiftImpact;
-  /** The number of shifts that Save writes. `impact` describes one of them. */
-  shiftCount: number;
+  /** True when `impact` is that of the first of several shifts. */
+  isRepeating: boolean;
 }
 
 export function ShiftImpactSummary({
   paidMinutes,
   impact,
-  shiftCount,
-}: ShiftImpactSummaryProps): ReactElement {
+  isRepeating,
+}: ShiftImpactSummaryProps): ReactElement | null {
+  const isNarrow = useIsNarrowLayout();
+  // With little room, the focused field needs the space above the keyboard.
+  if (useIsKeyboardVisible() && isNarrow) return null;
+  const amount = formatMoney(impact.net.abs());
   return (
     <View accessible style={layoutStyles.row}>
       <AppText variant="heading">
-        {formatHours(paidMinutes)} <AppText variant="secondary">paid</AppText>
+        {formatHours(paidMinutes)}{' '}
+        <AppText variant="secondary">{isRepeating ? 'each' : 'paid'}</AppText>
       </AppText>
       <View style={layoutStyles.fill}>
-        <AppText variant="secondary" align="right">
-          {shiftCount > 1 ? 'One adds' : 'Adds'} an estimated{' '}
-          <Emphasis color="success">{formatMoney(impact.takeHome)}</Emphasis> take‑home
-        </AppText>
+        {impact.net.isNegative() ? (
+          <AppText variant="secondary" align="right">
+            Tax on cash tips takes an estimated <Emphasis color="warning">{amount}</Emphasis> off
+            your paycheck
+          </AppText>
+        ) : (
+          <AppText variant="secondary" align="right">
+            {isNarrow ? 'Adds est.' : 'Adds an estimated'}{' '}
+            <Emphasis color="success">{amount}</Emphasis> take‑home
+          </AppText>
+        )}
         {impact.overtimeMinutes > 0 && (
           <AppText variant="label" color="warning" align="right">
             Brings {formatHours(impact.overtimeMinutes)} of overtime

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { RepeatFields } from './RepeatFields';
 import { ShiftPayFields } from './ShiftPayFields';
-import type { RepeatRule } from '../../engine/logging/shiftCopies';
+import type { RepeatRule } from '../../engine/logging/repeat';
+import type { Shift } from '../../engine/records';
 import { createRepeatForm } from '../../forms/repeatForm';
 import type { ShiftFormValues } from '../../forms/shiftForm';
 import { SHIFT_PAY_FORM } from '../../forms/shiftPayForm';
@@ -16,19 +17,25 @@ import { MenuRow } from '../ui/MenuRow';
 
 interface ShiftOptionRowsProps {
   weekStart: number;
-  countRepeatedShifts: (rule: RepeatRule) => number;
+  /** The number of shifts that Save writes. */
+  shiftCount: number;
+  isInSeries: boolean;
+  listRepeatedShifts: (rule: RepeatRule) => Shift[];
 }
 
 export function ShiftOptionRows({
   weekStart,
-  countRepeatedShifts,
+  shiftCount,
+  isInSeries,
+  listRepeatedShifts,
 }: ShiftOptionRowsProps): ReactElement {
   const { values, setFieldValue } = useFormikContext<ShiftFormValues>();
   const { date, hourlyPay, repeatRule } = values;
   const openFormSheet = useFormSheet();
+  const storedRepeatSummary = isInSeries ? 'Part of a series' : 'Never';
   const repeatSummary = repeatRule
-    ? `${formatCount(countRepeatedShifts(repeatRule), 'shift')} until ${formatDate(repeatRule.endDate, 'monthDay', date)}`
-    : 'Never';
+    ? `${formatCount(shiftCount, 'shift')} until ${formatDate(repeatRule.endDate, 'monthDay', date)}`
+    : storedRepeatSummary;
 
   async function editRepeatRule(): Promise<void> {
     const result = await openFormSheet({
@@ -39,7 +46,7 @@ export function ShiftOptionRows({
         <RepeatFields
           shiftDate={date}
           weekStart={weekStart}
-          countRepeatedShifts={countRepeatedShifts}
+          listRepeatedShifts={listRepeatedShifts}
         />
       ),
     });

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { FILING_STATUS_LABELS } from '../../constants/labels';
 import { MAX_ALLOWANCES } from '../../constants/limits';
-import { compareStrings, type IsoDate } from '../../engine/dates';
+import { compareStrings } from '../../engine/collections';
+import { type IsoDate } from '../../engine/dates';
 import { getStateOptions } from '../../engine/tax/stateOptions';
 import { getStateName, STATE_CODES } from '../../engine/tax/taxTables';
 import { changeFilingStatus, changeState, type TaxProfileValues } from '../../forms/taxProfileForm';

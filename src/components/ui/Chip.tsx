@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 interface ChipProps {
   label: string;
   accessibleLabel?: string;
+  maxLabelWidth?: number;
   leading?: ReactNode;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
@@ -19,6 +20,7 @@ interface ChipProps {
 export function Chip({
   label,
   accessibleLabel = label,
+  maxLabelWidth,
   leading,
   role = 'button',
   isSelected,
@@ -40,7 +42,7 @@ export function Chip({
         weight="semibold"
         color="text"
         numberOfLines={1}
-        style={styles.label}
+        style={[styles.label, { maxWidth: maxLabelWidth }]}
       >
         {label}
       </AppText>
@@ -64,5 +66,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   stretched: { flexGrow: 1, paddingHorizontal: 2 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-  label: { flexShrink: 1, maxWidth: 240 },
+  label: { flexShrink: 1 },
 }));

@@ -1,35 +1,38 @@
-import { Children, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Children, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PAGE_MARGIN } from '../../constants/theme';
 
 /** The part of the preceding chip that stays visible, as a hint that the row scrolls. */
-const PEEK_WIDTH = 48;
+const PRECEDING_CHIP_WIDTH = 110;
 
 interface ChipScrollerProps {
   children: ReactNode;
   /** Makes the row a radio group. */
   groupLabel?: string;
-  /** The chip to bring into view at first layout. */
-  initialIndex?: number;
+  /** The index in `children` of the chip to keep in view. */
+  selectedIndex?: number;
 }
 
 /** A horizontal row that scrolls under the page margins. */
 export function ChipScroller({
   children,
   groupLabel,
-  initialIndex,
+  selectedIndex = 0,
 }: ChipScrollerProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
+  const [offsetsByIndex, setOffsetsByIndex] = useState<Partial<Record<number, number>>>({});
+  const selectedOffset = offsetsByIndex[selectedIndex] ?? 0;
 
-  function revealInitialChip({ nativeEvent }: LayoutChangeEvent): void {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
+  useEffect(() => {
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - PEEK_WIDTH),
+      x: Math.max(0, selectedOffset - PRECEDING_CHIP_WIDTH),
       animated: false,
     });
+  }, [selectedOffset]);
+
+  function recordOffset(index: number, offset: number): void {
+    setOffsetsByIndex((offsets) => ({ ...offsets, [index]: offset }));
   }
 
   return (
@@ -41,10 +44,14 @@ export function ChipScroller({
       style={styles.scroller}
     >
       <View role={groupLabel ? 'radiogroup' : undefined} aria-label={groupLabel} style={styles.row}>
-        {Children.map(children, (child, index) =>
-          child ? (
-            <View onLayout={index === initialIndex ? revealInitialChip : undefined}>{child}</View>
-          ) : null
+        {Children.map(
+          children,
+          (child, index) =>
+            child && (
+              <View onLayout={({ nativeEvent }) => recordOffset(index, nativeEvent.layout.x)}>
+                {child}
+              </View>
+            )
         )}
       </View>
     </ScrollView>

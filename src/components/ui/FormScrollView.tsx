@@ -3,25 +3,25 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 
 import { PAGE_MARGIN } from '../../constants/theme';
 
-type ReportFieldFocus = (field: View | null, hasFocus: boolean) => void;
+type SetKeptInView = (target: View | null, isKeptInView: boolean) => void;
 
-export const FocusedFieldContext = createContext<ReportFieldFocus>(() => undefined);
+export const KeepInViewContext = createContext<SetKeptInView>(() => undefined);
 
 interface FormScrollViewProps {
   children: ReactNode;
   contentStyle: StyleProp<ViewStyle>;
 }
 
-/** Keeps the focused field, with its label and error, in view while the keyboard shrinks it. */
+/** Keeps one descendant, such as the focused field with its error, in view as sizes change. */
 export function FormScrollView({ children, contentStyle }: FormScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedFieldRef = useRef<View>(null);
+  const targetRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  const revealFocusedField = useCallback(() => {
+  const revealTarget = useCallback(() => {
     if (!contentRef.current) return;
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    targetRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
       const minOffset = top + height + PAGE_MARGIN - viewport.height;
       const offset = Math.min(Math.max(viewport.offset, minOffset), top);
@@ -30,13 +30,13 @@ export function FormScrollView({ children, contentStyle }: FormScrollViewProps):
     });
   }, []);
 
-  const reportFieldFocus = useCallback<ReportFieldFocus>(
-    (field, hasFocus) => {
-      if (hasFocus) focusedFieldRef.current = field;
-      else if (focusedFieldRef.current === field) focusedFieldRef.current = null;
-      revealFocusedField();
+  const setKeptInView = useCallback<SetKeptInView>(
+    (target, isKeptInView) => {
+      if (isKeptInView) targetRef.current = target;
+      else if (targetRef.current === target) targetRef.current = null;
+      revealTarget();
     },
-    [revealFocusedField]
+    [revealTarget]
   );
 
   return (
@@ -52,12 +52,12 @@ export function FormScrollView({ children, contentStyle }: FormScrollViewProps):
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
-        revealFocusedField();
+        revealTarget();
       }}
-      onContentSizeChange={revealFocusedField}
+      onContentSizeChange={revealTarget}
     >
       <View ref={contentRef} collapsable={false} style={[styles.growing, contentStyle]}>
-        <FocusedFieldContext value={reportFieldFocus}>{children}</FocusedFieldContext>
+        <KeepInViewContext value={setKeptInView}>{children}</KeepInViewContext>
       </View>
     </ScrollView>
   );

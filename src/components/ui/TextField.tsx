@@ -12,7 +12,7 @@ import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 import { AppText } from './AppText';
 import { Field, type FieldText } from './Field';
 import { useFieldBoxStyle } from './fieldBoxStyle';
-import { FocusedFieldContext } from './FormScrollView';
+import { KeepInViewContext } from './FormScrollView';
 import { FIELD_HEIGHT, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/theme';
 import { useIsBehindLock } from '../../hooks/useIsBehindLock';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
@@ -47,7 +47,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ isFocused, hasError: Boolean(error) });
-  const reportFieldFocus = useContext(FocusedFieldContext);
+  const setKeptInView = useContext(KeepInViewContext);
   const isBehindLock = useIsBehindLock();
   const fieldRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
@@ -55,7 +55,7 @@ export function TextField({
 
   function updateFocus(hasFocus: boolean): void {
     setIsFocused(hasFocus);
-    reportFieldFocus(fieldRef.current, hasFocus);
+    setKeptInView(fieldRef.current, hasFocus);
     if (!hasFocus) onBlur?.();
   }
 

@@ -3,12 +3,12 @@ import { createJanuaryShifts, createJob, createShift } from '../../../test/suppo
 import { createCalculator } from '../../../test/support/payCalculation';
 
 test('an edited shift is not counted twice', () => {
-  const shift = createShift();
-  const impact = calculateShiftImpact(createCalculator({ shifts: [shift] }), {
-    ...shift,
-    durationMinutes: 240,
+  const shifts = createJanuaryShifts([11, 12, 13, 14], { durationMinutes: 600 });
+  const impact = calculateShiftImpact(createCalculator({ shifts }), {
+    ...shifts[0],
+    durationMinutes: 540,
   });
-  expect(impact.takeHome.toFixed(2)).toBe('73.88');
+  expect(impact.gross.toFixed(2)).toBe('180.00');
 });
 
 test('overtime that the shift causes in the next period is included', () => {

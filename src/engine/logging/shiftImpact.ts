@@ -7,12 +7,13 @@ import type { PayCalculator } from '../payCalculator';
 import { calculatePayPeriod, type PayPeriod } from '../paycheck';
 import { getPeriodDates, type PeriodDates } from '../paySchedule';
 import type { Shift } from '../records';
-import { compareShifts, getShiftPay, isPlanned, isWorked } from '../shifts';
+import { compareShifts, isPlanned, isWorked } from '../shifts';
 import { expandToWorkweeks, getWorkweekRange } from '../workweeks';
 
 export interface ShiftImpact {
-  /** The added net pay plus the shift's cash tips. */
-  takeHome: Decimal;
+  gross: Decimal;
+  /** Negative when the tax on the shift's cash tips exceeds its other pay. */
+  net: Decimal;
   overtimeMinutes: number;
 }
 
@@ -54,11 +55,15 @@ export function calculateShiftImpact(calculator: PayCalculator, draft: Shift): S
     after: calculateWithShifts(dates, [draft]),
   }));
 
-  const addedNet = sumAmounts(
-    comparisons.map(({ before, after }) => Decimal.sub(after.net, before.net))
-  );
+  function sumDifferences(field: 'gross' | 'net'): Decimal {
+    return sumAmounts(
+      comparisons.map(({ before, after }) => Decimal.sub(after[field], before[field]))
+    );
+  }
+
   return {
-    takeHome: addedNet.plus(getShiftPay(draft).cashTips),
+    gross: sumDifferences('gross'),
+    net: sumDifferences('net'),
     overtimeMinutes: sumBy(
       comparisons,
       ({ before, after }) => after.earnings.overtimeMinutes - before.earnings.overtimeMinutes

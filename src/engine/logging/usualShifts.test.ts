@@ -4,8 +4,8 @@ import { rankUsualShifts } from './usualShifts';
 
 const WEDNESDAY = '2027-01-13';
 
-function rankShifts(shifts) {
-  return rankUsualShifts(shifts.sort(compareShifts), ['job-1'], WEDNESDAY);
+function rankShifts(shifts, hourOfDay = 12) {
+  return rankUsualShifts(shifts.sort(compareShifts), ['job-1'], { today: WEDNESDAY, hourOfDay });
 }
 
 function listDurations(shifts) {
@@ -57,4 +57,13 @@ test('a shift that overlaps one worked today is not offered', () => {
     createShift({ date: WEDNESDAY, startMinute: 537, endMinute: 1024 }),
   ];
   expect(rankShifts(shifts)).toEqual([]);
+});
+
+test.each([
+  [1, '2027-01-12'],
+  [16, '2027-01-13'],
+])('at hour %i, a 5 PM to 1 AM shift is dated %s', (hourOfDay, date) => {
+  expect(rankShifts([createShift({ startMinute: 1020, endMinute: 60 })], hourOfDay)).toMatchObject([
+    { date },
+  ]);
 });

@@ -1,5 +1,6 @@
-import { groupByKey } from '../collections';
-import { addDays, compareStrings, getWeekday, type IsoDate } from '../dates';
+import { compareStrings, groupByKey } from '../collections';
+import { addDays, getWeekday, MINUTES_PER_HOUR, type IsoDate } from '../dates';
+import { endsNextDay, type LocalHour } from '../localTime';
 import type { Shift } from '../records';
 import {
   hasValidPaidMinutes,
@@ -21,19 +22,28 @@ interface Candidate {
   latestDate: IsoDate;
 }
 
-/** `slotShifts` share one time slot and are in date order. */
-function createCandidate(slotShifts: readonly Shift[], today: IsoDate): Candidate {
-  const weekday = getWeekday(today);
-  const sameWeekdayShifts = slotShifts.filter((shift) => getWeekday(shift.date) === weekday);
+/** Returns today, or yesterday for an overnight shift whose last end is nearer than its next start. */
+function getLoggingDate(
+  { startMinute, endMinute }: Shift,
+  { today, hourOfDay }: LocalHour
+): IsoDate {
+  if (startMinute === null || endMinute === null || !endsNextDay(startMinute, endMinute))
+    return today;
+  return hourOfDay * MINUTES_PER_HOUR < (endMinute + startMinute) / 2 ? addDays(today, -1) : today;
+}
+
+/** `slotShifts` share one time slot and are in date order. Returns null once `date` is logged. */
+function createCandidate(slotShifts: readonly Shift[], date: IsoDate): Candidate | null {
+  const shiftsOnDate = slotShifts.filter((shift) => shift.date === date);
+  if (shiftsOnDate.some(isWorked)) return null;
+  const sameWeekdayShifts = slotShifts.filter(
+    (shift) => getWeekday(shift.date) === getWeekday(date)
+  );
   const latestShift = slotShifts[slotShifts.length - 1];
   // The same weekday is the better source because differentials often depend on the day.
   const source = sameWeekdayShifts.at(-1) ?? latestShift;
-  const shift =
-    source.date === today
-      ? source
-      : copyShift(source, today, { payType: 'regular', hourlyRateOverride: null, note: '' });
   return {
-    shift,
+    shift: shiftsOnDate.at(0) ?? copyShift(source, date, { hourlyRateOverride: null, note: '' }),
     sameWeekdayCount: sameWeekdayShifts.length,
     totalCount: slotShifts.length,
     latestDate: latestShift.date,
@@ -50,28 +60,24 @@ function compareCandidates(left: Candidate, right: Candidate): number {
 }
 
 /**
- * Returns the shifts of `jobIds` that the worker is most likely to log today, best first. Each is
- * either a stored shift that is planned for today or an unsaved worked copy of a recent shift.
+ * Returns the shifts of `jobIds` that the worker is most likely to log now, best first. Each is
+ * either a stored planned shift or an unsaved worked copy of a recent shift.
  */
 export function rankUsualShifts(
   sortedShifts: readonly Shift[],
   jobIds: readonly string[],
-  today: IsoDate
+  now: LocalHour
 ): Shift[] {
   const recentShifts = sliceShiftsByDate(sortedShifts, {
-    start: addDays(today, -LOOKBACK_DAYS),
-    end: today,
+    start: addDays(now.today, -LOOKBACK_DAYS),
+    end: now.today,
   });
   const workedShifts = recentShifts.filter(isWorked);
-  const sourceShifts = recentShifts.filter(
-    (shift) =>
-      jobIds.includes(shift.jobId) &&
-      !isPaidLeave(shift) &&
-      (isWorked(shift) || shift.date === today)
-  );
+  const sourceShifts = recentShifts
+    .filter((shift) => jobIds.includes(shift.jobId) && !isPaidLeave(shift))
+    .filter((shift) => isWorked(shift) || shift.date === getLoggingDate(shift, now));
   return [...groupByKey(sourceShifts, getTimeSlotKey).values()]
-    .filter((slotShifts) => !slotShifts.some((shift) => shift.date === today && isWorked(shift)))
-    .map((slotShifts) => createCandidate(slotShifts, today))
+    .flatMap((slotShifts) => createCandidate(slotShifts, getLoggingDate(slotShifts[0], now)) ?? [])
     .sort(compareCandidates)
     .map(({ shift }) => shift)
     .filter((shift) => hasValidPaidMinutes(shift) && !findOverlappingShift(shift, workedShifts))

@@ -1,7 +1,7 @@
 import type { Decimal } from 'decimal.js';
 
-import { sumBy } from '../collections';
-import { compareStrings, SUPPORTED_DATES, type DateRange, type IsoDate } from '../dates';
+import { compareStrings, sumBy } from '../collections';
+import { SUPPORTED_DATES, type DateRange, type IsoDate } from '../dates';
 import { sumAmounts } from '../money';
 import { WITH_PLANNED, WORKED_ONLY, type PayCalculator } from '../payCalculator';
 import type { PayPeriod } from '../paycheck';
@@ -21,6 +21,8 @@ export interface PeriodEstimate {
   dates: PeriodDates;
   worked: PayPeriod;
   withPlanned: PayPeriod;
+  /** `withPlanned` for a period that has only planned shifts, and otherwise `worked`. */
+  primary: PayPeriod;
   workedMinutes: number;
   plannedMinutes: number;
 }
@@ -56,7 +58,16 @@ export function estimatePeriod({ calculator, dates }: PeriodReference): PeriodEs
   const withPlanned = calculator.getPayPeriod(dates, WITH_PLANNED);
   const workedMinutes = worked.earnings.paidMinutes;
   const plannedMinutes = withPlanned.earnings.paidMinutes - workedMinutes;
-  return { job: calculator.job, dates, worked, withPlanned, workedMinutes, plannedMinutes };
+  const primary = workedMinutes === 0 && plannedMinutes > 0 ? withPlanned : worked;
+  return {
+    job: calculator.job,
+    dates,
+    worked,
+    withPlanned,
+    primary,
+    workedMinutes,
+    plannedMinutes,
+  };
 }
 
 export function estimatePeriodOfDate(calculator: PayCalculator, date: IsoDate): PeriodEstimate {

@@ -7,8 +7,8 @@ import {
   createRow,
   createSubtotalRow,
   describeBracket,
-  listAddition,
-  listSubtraction,
+  listAdditionRows,
+  listSubtractionRows,
   listWageRows,
 } from './rows';
 import type { Explanation, ExplanationRow } from './types';
@@ -35,18 +35,18 @@ export function explainFederalTax({ wages, jobTerms, withholding }: PayPeriod): 
     rows: [
       ...listWageRows(wages.gross, wages.taxableWages, PRE_TAX_LABEL),
       createAnnualWagesRow(federal.annualWages, periodsPerYear),
-      ...listAddition('Other income on your W-4', jobTerms.w4OtherIncome),
-      ...listSubtraction('Deductions on your W-4', jobTerms.w4Deductions),
-      ...listSubtraction('Standard deduction', federal.standardDeduction),
+      ...listAdditionRows('Other income on your W-4', jobTerms.w4OtherIncome),
+      ...listSubtractionRows('Deductions on your W-4', jobTerms.w4Deductions),
+      ...listSubtractionRows('Standard deduction', federal.standardDeduction),
       createSubtotalRow('Taxed for the year', federal.annualTaxable),
       createRow(
         'Tax for the year',
         federal.annualTaxBeforeCredit,
         describeBracket(federal.bracket)
       ),
-      ...listSubtraction('Credit for dependents', jobTerms.w4DependentCredit),
+      ...listSubtractionRows('Credit for dependents', jobTerms.w4DependentCredit),
       createRow('This paycheck’s share', federal.periodTax, `÷ ${periodsPerYear}`),
-      ...listAddition('Extra withholding', federal.extraWithholding),
+      ...listAdditionRows('Extra withholding', federal.extraWithholding),
     ],
   };
 }
@@ -71,17 +71,17 @@ function explainStateFormula(
     summary: `Payroll works out a year’s tax as if every paycheck were this one, using the formula for ${stateTable?.name}.`,
     rows: [
       ...wageRows,
-      ...listSubtraction('State deduction', formula.standardDeduction),
-      ...listSubtraction('Social Security and Medicare', formula.ficaDeduction),
-      ...listSubtraction('Federal tax', formula.federalTaxDeduction),
-      ...listSubtraction(
+      ...listSubtractionRows('State deduction', formula.standardDeduction),
+      ...listSubtractionRows('Social Security and Medicare', formula.ficaDeduction),
+      ...listSubtractionRows('Federal tax', formula.federalTaxDeduction),
+      ...listSubtractionRows(
         formatCount(formula.allowanceCount, 'allowance'),
         formula.allowanceExemption
       ),
       createSubtotalRow('Taxed for the year', formula.annualTaxable),
       createRow('Tax for the year', formula.bracketTax, describeBracket(formula.bracket)),
-      ...listAddition('State adjustment', formula.addedTax),
-      ...listSubtraction('State credits', formula.credits),
+      ...listAdditionRows('State adjustment', formula.addedTax),
+      ...listSubtractionRows('State credits', formula.credits),
       createRow('This paycheck’s share', formula.amount, `÷ ${periodsPerYear}${roundingText}`),
     ],
   };

@@ -6,7 +6,7 @@ import type { StatePayrollTax } from '../../engine/tax/payrollTaxes';
 import type { PayrollTaxRule } from '../../engine/tax/types';
 import type { Wages } from '../../engine/wages';
 import { formatFractionAsPercent, formatMoney, formatWholeDollars } from '../numberFormat';
-import { createRow, listSubtraction, listWageRows } from './rows';
+import { createRow, listSubtractionRows, listWageRows } from './rows';
 import type { Explanation, ExplanationRow } from './types';
 
 function listFlatTaxRows(
@@ -16,7 +16,7 @@ function listFlatTaxRows(
 ): ExplanationRow[] {
   return [
     ...listWageRows(gross, ficaWages, 'Health insurance'),
-    ...listSubtraction('Pay over the yearly limit', ficaWages.minus(taxedWages)),
+    ...listSubtractionRows('Pay over the yearly limit', ficaWages.minus(taxedWages)),
     { label: 'Rate', amount: `× ${formatFractionAsPercent(rate)}` },
   ];
 }

@@ -23,12 +23,12 @@ export function createSubtotalRow(
 }
 
 /** Returns no row for a zero amount. */
-export function listSubtraction(label: string, amount: Decimal.Value): ExplanationRow[] {
+export function listSubtractionRows(label: string, amount: Decimal.Value): ExplanationRow[] {
   return new Decimal(amount).isZero() ? [] : [{ label, amount: formatDeduction(amount) }];
 }
 
 /** Returns no row for a zero amount. */
-export function listAddition(label: string, amount: Decimal.Value): ExplanationRow[] {
+export function listAdditionRows(label: string, amount: Decimal.Value): ExplanationRow[] {
   return new Decimal(amount).isZero() ? [] : [{ label, amount: `+${formatMoney(amount)}` }];
 }
 
@@ -41,7 +41,7 @@ export function listWageRows(
   if (gross.equals(taxedWages)) return [createRow('Gross pay', gross)];
   return [
     createRow('Gross pay', gross),
-    ...listSubtraction(exclusionLabel, gross.minus(taxedWages)),
+    ...listSubtractionRows(exclusionLabel, gross.minus(taxedWages)),
     createSubtotalRow('Taxed pay', taxedWages),
   ];
 }

@@ -8,16 +8,17 @@ import { SectionLabel } from '../../components/ui/SectionLabel';
 import { TextButton } from '../../components/ui/TextButton';
 import { GAP } from '../../constants/theme';
 import type { PeriodReference } from '../../engine/reports/periodEstimates';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { useOpenPeriod } from '../../hooks/useOpenPeriod';
 import { formatDate } from '../../lib/dateFormat';
 import { groupByPaydayMonth, HISTORY_PAGE_ROW_COUNT } from '../../lib/historyRows';
+import { hasAmbiguousInitial } from '../../lib/jobInitials';
 import { formatCount } from '../../lib/numberFormat';
-import { selectPayStubs, selectToday } from '../../store/selectors/records';
+import { selectJobs, selectPayStubs, selectToday } from '../../store/selectors/records';
 import { selectChartPage } from '../../store/selectors/reports';
 
-/** Later future periods start collapsed, so that a year of planned shifts does not bury the present. */
+/** Later future periods start collapsed, or they would push the current period off screen. */
 const INITIAL_FUTURE_PERIOD_COUNT = 3;
 
 interface HistoryListProps {
@@ -27,11 +28,12 @@ interface HistoryListProps {
 }
 
 export function HistoryList({ jobId, periods }: HistoryListProps): ReactElement {
-  const navigation = useAppNavigation();
+  const openPeriod = useOpenPeriod();
   const contentStyle = useListContentStyle('tab');
   const [chartPageIndex, setChartPageIndex] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
   const today = useAppSelector(selectToday);
+  const jobs = useAppSelector(selectJobs);
   const payStubs = useAppSelector(selectPayStubs);
   const chartPage = useAppSelector((state) => selectChartPage(state, jobId, chartPageIndex));
 
@@ -43,14 +45,6 @@ export function HistoryList({ jobId, periods }: HistoryListProps): ReactElement 
     const visiblePeriods = periods.filter((period) => !collapsedPeriods.has(period));
     return { sections: groupByPaydayMonth(visiblePeriods), collapsedCount: collapsedPeriods.size };
   }, [periods, today, isExpanded]);
-
-  function openPeriod({ calculator, dates }: PeriodReference, includesPlanned: boolean): void {
-    navigation.navigate('PeriodDetail', {
-      jobId: calculator.job.id,
-      date: dates.start,
-      includesPlanned,
-    });
-  }
 
   return (
     <SectionList
@@ -69,7 +63,7 @@ export function HistoryList({ jobId, periods }: HistoryListProps): ReactElement 
           />
           {collapsedCount > 0 && (
             <TextButton
-              label={`Show ${formatCount(collapsedCount, 'later upcoming period')}`}
+              label={`Show ${formatCount(collapsedCount, 'later period')}`}
               onPress={() => setIsExpanded(true)}
             />
           )}
@@ -77,12 +71,18 @@ export function HistoryList({ jobId, periods }: HistoryListProps): ReactElement 
       }
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
-          <SectionLabel>{`${formatDate(section.data[0].dates.payday, 'monthYear')} · estimate`}</SectionLabel>
+          <SectionLabel>{`${formatDate(section.data[0].dates.payday, 'shortMonthYear')} paydays · estimate`}</SectionLabel>
         </View>
       )}
       renderItem={({ item, index, section }) => (
         <ListCardSlice index={index} rowCount={section.data.length}>
-          <HistoryRow period={item} payStubs={payStubs} today={today} onOpen={openPeriod} />
+          <HistoryRow
+            reference={item}
+            payStubs={payStubs}
+            today={today}
+            showsJobName={jobId === null && hasAmbiguousInitial(item.calculator.job, jobs)}
+            onOpenPeriod={openPeriod}
+          />
         </ListCardSlice>
       )}
     />

@@ -1,7 +1,6 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 
-import { DISCARD_CONFIRMATION } from '../../components/form/discardConfirmation';
 import { JobFields } from '../../components/jobs/JobFields';
 import { OnboardingHeader } from '../../components/onboarding/OnboardingHeader';
 import { Button } from '../../components/ui/Button';
@@ -11,7 +10,7 @@ import { JOB_FORM } from '../../forms/jobForm';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useBlankJob } from '../../hooks/useBlankJob';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useModelForm } from '../../hooks/useModelForm';
 import { useSave } from '../../hooks/useSave';
 import { selectToday, selectWeekStart } from '../../store/selectors/records';
@@ -22,21 +21,17 @@ export function JobStep({ onBack }: { onBack: () => void }): ReactElement {
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
   const runSave = useSave();
-  const { requestConfirmation } = useDialogs();
   const formik = useModelForm(JOB_FORM, useBlankJob(), async (job) => {
     await runSave(saveJob(job));
   });
+  const confirmLeaving = useDiscardConfirmation(formik.dirty);
 
-  async function confirmLeaving(): Promise<boolean> {
-    return !formik.dirty || requestConfirmation(DISCARD_CONFIRMATION);
+  function returnToTaxStep(): Promise<void> {
+    return confirmLeaving(onBack);
   }
 
-  async function returnToTaxStep(): Promise<void> {
-    if (await confirmLeaving()) onBack();
-  }
-
-  async function skipStep(): Promise<void> {
-    if (await confirmLeaving()) await runSave(updateSettings({ onboarded: true }));
+  function skipStep(): Promise<void> {
+    return confirmLeaving(() => runSave(updateSettings({ onboarded: true })));
   }
 
   useBackInterceptor(returnToTaxStep);

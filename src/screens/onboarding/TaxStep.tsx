@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { TextButton } from '../../components/ui/TextButton';
 import { createTaxProfileForm } from '../../forms/taxProfileForm';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useModelForm } from '../../hooks/useModelForm';
 import { useRestoreBackup } from '../../hooks/useRestoreBackup';
 import { useSave } from '../../hooks/useSave';
@@ -23,10 +24,11 @@ export function TaxStep({ onFinish }: { onFinish: () => void }): ReactElement {
   const formik = useModelForm(createTaxProfileForm(today), taxProfile, async (terms) => {
     if ((await runSave(saveTaxProfile({ ...taxProfile, ...terms }))).isSaved) onFinish();
   });
+  const confirmLeaving = useDiscardConfirmation(formik.dirty);
 
   return (
     <Screen
-      header={<OnboardingHeader stepNumber={1} onSkip={onFinish} />}
+      header={<OnboardingHeader stepNumber={1} onSkip={() => confirmLeaving(onFinish)} />}
       footer={
         <Button label="Continue" isDisabled={formik.isSubmitting} onPress={formik.submitForm} />
       }

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { RootState } from '../store';
 import { selectCalculators } from './calculators';
 import { selectActiveJobs, selectActiveShift, selectShifts, selectToday } from './records';
 import { rankUsualShifts } from '../../engine/logging/usualShifts';
@@ -34,20 +35,23 @@ export const selectHomeFigures = createSelector(
   }
 );
 
-/** Excludes the job that is on the clock, whose shift today is already being recorded. */
+const selectHourOfDay = (state: RootState): number => state.runtime.hourOfDay;
+
+/** Excludes the job that is on the clock, whose shift is already being recorded. */
 export const selectUsualShifts = createSelector(
-  [selectShifts, selectActiveJobs, selectActiveShift, selectToday],
-  (shifts, activeJobs, activeShift, today) => {
+  [selectShifts, selectActiveJobs, selectActiveShift, selectToday, selectHourOfDay],
+  (shifts, activeJobs, activeShift, today, hourOfDay) => {
     const jobIds = activeJobs.map(({ id }) => id).filter((jobId) => jobId !== activeShift?.jobId);
-    return rankUsualShifts(shifts, jobIds, today);
+    return rankUsualShifts(shifts, jobIds, { today, hourOfDay });
   }
 );
 
+/** Excludes the plan of a shift that is still on the clock after midnight. */
 export const selectPastPlannedShifts = createSelector(
-  [selectShifts, selectActiveJobs, selectToday],
-  (shifts, activeJobs, today) =>
-    shifts.filter(
-      (shift) =>
-        isPlanned(shift) && shift.date < today && activeJobs.some(({ id }) => id === shift.jobId)
-    )
+  [selectShifts, selectActiveJobs, selectActiveShift, selectToday],
+  (shifts, activeJobs, activeShift, today) =>
+    shifts
+      .filter((shift) => isPlanned(shift) && shift.date < today)
+      .filter(({ jobId }) => activeJobs.some(({ id }) => id === jobId))
+      .filter(({ jobId, date }) => jobId !== activeShift?.jobId || date !== activeShift.date)
 );

@@ -1,6 +1,6 @@
 import { loadLockConfiguration } from './lock';
 import { createQueuedThunk, ignoreFailure, type QueuedTaskContext } from './queuedThunk';
-import { getLocalDate } from '../../engine/localTime';
+import { getLocalHour } from '../../engine/localTime';
 import { removeAllKeys } from '../../storage/collectionStorage';
 import { NewerVersionError } from '../../storage/errors';
 import { PENDING_RESTORE_KEY, type StorageKey } from '../../storage/keys';
@@ -13,7 +13,7 @@ import type { AppThunk } from '../store';
 
 async function loadStoredState(context: QueuedTaskContext): Promise<void> {
   const { services, dispatch } = context;
-  dispatch(updateRuntime({ today: getLocalDate(services.getTimestamp()) }));
+  dispatch(updateRuntime(getLocalHour(services.getTimestamp())));
   try {
     const { data, hasStoredKeys, isRestorePending, corruptKeys } = await loadAppData(
       services.storage

@@ -1,5 +1,5 @@
-import { filterSavableCopies, UNSAVED_SHIFT_ID } from '../../engine/logging/shiftCopies';
-import type { Shift } from '../../engine/records';
+import { filterUnrecordedCopies, UNSAVED_SHIFT_ID } from '../../engine/logging/shiftCopies';
+import type { ActiveShift, Shift } from '../../engine/records';
 import { compareShifts, isPlanned } from '../../engine/shifts';
 import { omitDefaultShiftPay } from '../../storage/collectionCodecs';
 import type { AppThunk } from '../store';
@@ -9,6 +9,8 @@ import { createQueuedThunk, ignoreFailure, type QueuedTaskContext } from './queu
 export interface ShiftChange {
   removed: readonly Shift[];
   added: readonly Shift[];
+  /** The running shift that the change logged. */
+  endedActiveShift?: ActiveShift;
 }
 
 function findStoredShifts({ getData }: QueuedTaskContext, shifts: readonly Shift[]): Shift[] {
@@ -16,40 +18,56 @@ function findStoredShifts({ getData }: QueuedTaskContext, shifts: readonly Shift
   return getData().shifts.filter(({ id }) => shiftIds.has(id));
 }
 
-/** Applies the whole change in one write. `change.removed` must hold stored instances. */
+function listRemainingShifts({ getData }: QueuedTaskContext, removed: readonly Shift[]): Shift[] {
+  const removedIds = new Set(removed.map(({ id }) => id));
+  return getData().shifts.filter(({ id }) => !removedIds.has(id));
+}
+
+/** Applies the whole change in one write. */
 async function writeChange(context: QueuedTaskContext, change: ShiftChange): Promise<ShiftChange> {
   if (change.removed.length === 0 && change.added.length === 0) return change;
-  const removedShifts = new Set(change.removed);
-  const remainingShifts = context.getData().shifts.filter((shift) => !removedShifts.has(shift));
-  await context.writeCollection('shifts', remainingShifts.concat(change.added).sort(compareShifts));
+  const shifts = listRemainingShifts(context, change.removed).concat(change.added);
+  await context.writeCollection('shifts', shifts.sort(compareShifts));
   return change;
 }
 
-/**
- * Inserts or replaces `shifts` by ID. Copies, which have no ID yet, are checked for duplicates
- * inside the queue, so a double tap adds them once.
- */
-export function saveShifts(shifts: readonly Shift[]): AppThunk<ShiftChange> {
-  return createQueuedThunk(async (context) => {
-    const { services, getData } = context;
-    const now = services.getTimestamp();
-    const identifiedShifts = shifts.filter(({ id }) => id !== UNSAVED_SHIFT_ID);
-    const copies = shifts.filter(({ id }) => id === UNSAVED_SHIFT_ID);
-    const identifiedCopies = filterSavableCopies(copies, getData().shifts).map((copy) => ({
+/** Drops the copies that are already recorded, so that a double tap adds them once. */
+function assignIdsToCopies(
+  { services, getData }: QueuedTaskContext,
+  shifts: readonly Shift[]
+): Shift[] {
+  const copies = filterUnrecordedCopies(
+    shifts.filter(({ id }) => id === UNSAVED_SHIFT_ID),
+    getData().shifts
+  );
+  return [
+    ...shifts.filter(({ id }) => id !== UNSAVED_SHIFT_ID),
+    ...copies.map((copy) => ({
       ...copy,
       id: services.generateId(),
-      createdAt: now,
-    }));
-    const added = [...identifiedShifts, ...identifiedCopies].map((shift) =>
-      omitDefaultShiftPay({ ...shift, updatedAt: now })
-    );
-    const change = await writeChange(context, { removed: findStoredShifts(context, added), added });
+      createdAt: services.getTimestamp(),
+    })),
+  ];
+}
 
+/** Inserts or updates `shifts` by ID and deletes `replacedShifts`, in one write. */
+export function saveShifts(
+  shifts: readonly Shift[],
+  replacedShifts: readonly Shift[] = []
+): AppThunk<ShiftChange> {
+  return createQueuedThunk(async (context) => {
+    const updatedAt = context.services.getTimestamp();
+    const added = assignIdsToCopies(context, shifts).map((shift) =>
+      omitDefaultShiftPay({ ...shift, updatedAt })
+    );
+    const removed = findStoredShifts(context, [...added, ...replacedShifts]);
+    const change = await writeChange(context, { removed, added });
+
+    const { activeShift } = context.getData().settings;
+    if (!activeShift || !added.some(({ id }) => id === activeShift.id)) return change;
     // `selectActiveShift` ignores a running shift that is already logged, so this write can fail.
-    if (added.some(({ id }) => id === getData().settings.activeShift?.id)) {
-      await ignoreFailure(context.writeSettings({ activeShift: null }));
-    }
-    return change;
+    await ignoreFailure(context.writeSettings({ activeShift: null }));
+    return { ...change, endedActiveShift: activeShift };
   });
 }
 
@@ -70,7 +88,10 @@ export function markShiftsWorked(shifts: readonly Shift[]): AppThunk<ShiftChange
 
 /** Restores the exact records that `change` replaced, timestamps included. */
 export function undoShiftChange(change: ShiftChange): AppThunk<ShiftChange> {
-  return createQueuedThunk((context) => {
+  return createQueuedThunk(async (context) => {
+    if (change.endedActiveShift && !context.getData().settings.activeShift) {
+      await context.writeSettings({ activeShift: change.endedActiveShift });
+    }
     const removed = findStoredShifts(context, [...change.added, ...change.removed]);
     return writeChange(context, { removed, added: change.removed });
   });

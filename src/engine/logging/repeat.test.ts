@@ -1,4 +1,4 @@
-import { expandRepeat } from './shiftCopies';
+import { expandRepeat } from './repeat';
 import { createJanuaryShifts, createShift } from '../../../test/support/factories';
 
 /** Defaults: every Monday from today, 2027-01-11, through 2027-02-01. */
@@ -9,12 +9,21 @@ function repeatShift({ draft = {}, rule = {}, sortedShifts = [], isStored = fals
     sortedShifts,
     isStored,
     today: '2027-01-11',
-    weekStart: 0,
   });
 }
 
 test.each([
   ['every other week', { rule: { intervalWeeks: 2 } }, ['2027-01-11', '2027-01-25']],
+  [
+    'a weekend every other week',
+    { rule: { weekdays: [5, 6, 0], intervalWeeks: 2 } },
+    ['2027-01-15', '2027-01-16', '2027-01-17', '2027-01-29', '2027-01-30', '2027-01-31'],
+  ],
+  [
+    'a shift with tips on other weekdays',
+    { draft: { cashTips: '140' }, rule: { weekdays: [2], endDate: '2027-01-18' } },
+    ['2027-01-11', '2027-01-12'],
+  ],
   [
     'around a duplicate',
     { sortedShifts: createJanuaryShifts([18]) },
@@ -50,4 +59,9 @@ test('a copy on the night when clocks go forward is an hour shorter', () => {
     rule: { weekdays: [6], endDate: '2027-03-20' },
   });
   expect(shifts.map((shift) => shift.durationMinutes)).toEqual([480, 420, 480]);
+});
+
+test('a holiday premium stays on the first shift', () => {
+  const shifts = repeatShift({ draft: { payType: 'premium' }, rule: { endDate: '2027-01-18' } });
+  expect(shifts.map((shift) => shift.payType)).toEqual(['premium', 'regular']);
 });
