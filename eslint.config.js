@@ -72,6 +72,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-nested-ternary': 'error',
+      curly: ['error', 'multi-line'],
       'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
     },
   },
@@ -108,8 +109,12 @@ module.exports = defineConfig([
     regex: '^react(-native)?$|\\./(components|hooks|navigation|screens)/',
     message: 'This layer must not depend on the UI.',
   }),
+  restrictImports(['src/storage/**'], {
+    regex: '^react(-native)?$|\\./(components|forms|hooks|lib|navigation|screens|services|store)/',
+    message: 'Storage depends only on the engine and constants.',
+  }),
   restrictImports(['src/components/**'], {
-    regex: '^react-redux$|\\./(store|screens)/',
+    regex: '^react-redux$|\\./(store|screens)/|/useAppStore$',
     message: 'Components receive their data as props.',
   }),
 ]);

@@ -6,6 +6,8 @@ import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from '
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
+import appConfig from '../app.json';
+
 const MAX_BUNDLE_BYTES = 4_500_000;
 const EXPORT_DIRECTORY = 'build/export';
 
@@ -97,8 +99,9 @@ describe('the Android release', () => {
   });
 
   test('disables the Recents screenshot', () => {
+    const packageDirectory = appConfig.expo.android.package.replaceAll('.', '/');
     assert.match(
-      readPrebuiltFile('android/app/src/main/java/app/shiftworth/MainActivity.kt'),
+      readPrebuiltFile(`android/app/src/main/java/${packageDirectory}/MainActivity.kt`),
       /setRecentsScreenshotEnabled\(false\)/
     );
   });

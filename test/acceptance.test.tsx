@@ -73,7 +73,7 @@ test('3. the "both" rule gives 2 hours of overtime for one 10-hour shift', async
 
 test('4. an overnight shift is 7.5 hours on its start date', async () => {
   await renderApp();
-  await pressControls('Add shift', '30 minutes');
+  await pressControls('Add shift', '30 minute break');
   await pickTimes('22:00', '06:00');
   await pressControls('Save shift', /^Next paycheck/);
 
@@ -84,7 +84,7 @@ test('5. a break longer than the span disables Save with a message', async () =>
   await renderApp();
   await pressControls('Add shift');
   await pickTimes('09:00', '09:45');
-  await pressControls('60 minutes');
+  await pressControls('60 minute break');
 
   expect(getControl('Save shift')).toBeDisabled();
   expectText('The break must be shorter than the shift.');

@@ -30,8 +30,9 @@ function createBackInterceptor(): Services['interceptBack'] {
 /** Returns the offset that moves the clock to `today` and keeps the time of day. */
 function getClockOffsetMs(today: string | null): number {
   if (today === null) return 0;
-  if (!isIsoDate(today))
+  if (!isIsoDate(today)) {
     throw new Error(`Query parameter today ("${today}") must be a YYYY-MM-DD date`);
+  }
   return (
     createLocalInstant(today).getTime() - createLocalInstant(getLocalDate(Date.now())).getTime()
   );

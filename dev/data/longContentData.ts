@@ -1,4 +1,4 @@
-import { buildJob, buildShift } from './builders';
+import { createSampleJob, createSampleShift } from './sampleRecords';
 import { JOB_COLORS } from '../../src/constants/dataColors';
 import { MAX_NOTE_LENGTH } from '../../src/constants/limits';
 import { addDays, getDayOfMonth, listDates, type IsoDate } from '../../src/engine/dates';
@@ -24,7 +24,7 @@ const LONG_NOTE = 'Covered triage and two extra bays after the evening handover 
 
 /** Eight active jobs and an archived one, a 40-character name, 200-character notes and six-figure pay. */
 export function createLongContentData(today: IsoDate): AppData {
-  const mainJob = buildJob(today, {
+  const mainJob = createSampleJob(today, {
     id: 'longest',
     name: 'Northwestern Community Memorial Hospital',
     hourlyRate: '987.6543',
@@ -40,7 +40,7 @@ export function createLongContentData(today: IsoDate): AppData {
     w4DependentCredit: '4600',
   });
   const otherJobs = OTHER_JOB_NAMES.map((name, index) =>
-    buildJob(today, {
+    createSampleJob(today, {
       id: `other-${index}`,
       name,
       hourlyRate: String(18 + index * 3),
@@ -60,14 +60,14 @@ export function createLongContentData(today: IsoDate): AppData {
         cashTips: '95.5',
       };
       return [
-        buildShift(mainJob, date, [22.75, 12.5], {
+        createSampleShift(mainJob, date, [22.75, 12.5], {
           status,
           breakMinutes: 45,
           note: LONG_NOTE,
           ...pay,
         }),
-        buildShift(otherJobs[jobIndex], date, [14, 17.25], { status }),
-        buildShift(otherJobs[jobIndex + 1], date, [18, 21], { status }),
+        createSampleShift(otherJobs[jobIndex], date, [14, 17.25], { status }),
+        createSampleShift(otherJobs[jobIndex + 1], date, [18, 21], { status }),
       ];
     }
   );

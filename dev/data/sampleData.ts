@@ -1,6 +1,6 @@
 import { Decimal } from 'decimal.js';
 
-import { buildJob, buildShift, createSeededRandom } from './builders';
+import { createSampleJob, createSampleShift, createSeededRandom } from './sampleRecords';
 import {
   addDays,
   getStartOfWeek,
@@ -11,6 +11,7 @@ import {
 import { DEFAULT_TAX_PROFILE } from '../../src/engine/defaults';
 import { calculatePayPeriods } from '../../src/engine/payPeriods';
 import type { Job, PayStub, Shift, TaxProfile } from '../../src/engine/records';
+import { getMiddleDate } from '../../src/engine/reports/payStubMatching';
 import { compareShifts } from '../../src/engine/shifts';
 import { applyJobEdit } from '../../src/forms/jobForm';
 import { EMPTY_APP_DATA, type AppData } from '../../src/storage/appData';
@@ -19,16 +20,16 @@ const TAX_PROFILE: TaxProfile = { ...DEFAULT_TAX_PROFILE, stateCode: 'IL', allow
 const PLANNED_DAY_COUNT = 17;
 const CLINIC_WEEKDAYS = [1, 2, 3, 4, 5];
 
-function buildJobs(today: IsoDate): [Job, Job] {
+function createSampleJobs(today: IsoDate): [Job, Job] {
   const sunday = getStartOfWeek(today, 0);
-  const clinic = buildJob(today, {
+  const clinic = createSampleJob(today, {
     id: 'sample-1',
     name: 'Riverside Clinic',
     hourlyRate: '22.5',
     payFrequency: 'biweekly',
     preTaxPerPeriod: '85',
   });
-  const cafe = buildJob(today, {
+  const cafe = createSampleJob(today, {
     id: 'sample-2',
     name: 'Corner Café',
     color: '#C2410C',
@@ -41,30 +42,37 @@ function buildJobs(today: IsoDate): [Job, Job] {
   return [applyJobEdit(clinic, { ...clinic, hourlyRate: '24' }, addDays(sunday, -140)), cafe];
 }
 
-function buildClinicShift(job: Job, date: IsoDate, today: IsoDate, random: number): Shift {
-  if (date > today)
-    return buildShift(job, date, [7, 15.5], { breakMinutes: 30, status: 'planned' });
-  if (random < 0.1)
-    return buildShift(job, date, [7, 18], {
+function createClinicShift(job: Job, date: IsoDate, today: IsoDate, random: number): Shift {
+  if (date > today) {
+    return createSampleShift(job, date, [7, 15.5], { breakMinutes: 30, status: 'planned' });
+  }
+  if (random < 0.1) {
+    return createSampleShift(job, date, [7, 18], {
       breakMinutes: 30,
       note: 'Stayed to cover the front desk',
     });
-  return buildShift(job, date, [7, 15.5], {
+  }
+  return createSampleShift(job, date, [7, 15.5], {
     breakMinutes: 30,
     ...(random > 0.96 && { payType: 'paidLeave' }),
   });
 }
 
-function buildCafeShift(job: Job, date: IsoDate, today: IsoDate, random: number): Shift {
+function createCafeShift(job: Job, date: IsoDate, today: IsoDate, random: number): Shift {
   const hours = CLINIC_WEEKDAYS.includes(getWeekday(date))
     ? ([17, 21] as const)
     : ([16, 22] as const);
   const paycheckTips = String(18 + Math.floor(random * 40));
-  return buildShift(job, date, hours, date > today ? { status: 'planned' } : { paycheckTips });
+  return createSampleShift(
+    job,
+    date,
+    hours,
+    date > today ? { status: 'planned' } : { paycheckTips }
+  );
 }
 
 /** Every paid period but the latest has a stub. One in seven shows larger deductions. */
-function buildPayStubs(job: Job, shifts: readonly Shift[], today: IsoDate): PayStub[] {
+function createPayStubs(job: Job, shifts: readonly Shift[], today: IsoDate): PayStub[] {
   const periods = calculatePayPeriods({
     job,
     shifts,
@@ -76,10 +84,11 @@ function buildPayStubs(job: Job, shifts: readonly Shift[], today: IsoDate): PayS
     .filter(({ payday }) => payday < today)
     .reverse()
     .slice(1);
-  return checkedPeriods.map(({ payday, net, gross, earnings }, index) => ({
+  return checkedPeriods.map(({ start, end, payday, net, gross, earnings }, index) => ({
     id: `${job.id.at(-1)}-${payday}`,
     jobId: job.id,
     payday,
+    periodDate: getMiddleDate({ start, end }),
     net: index % 7 === 1 ? Decimal.mul(net, '0.96').toFixed(2) : net,
     gross,
     paidMinutes: earnings.paidMinutes,
@@ -93,11 +102,11 @@ interface SampleOptions {
   seed: number;
 }
 
-function buildData(
+function createTwoJobData(
   today: IsoDate,
   { pastDayCount, cafeWeekdays, maxShiftCount, seed }: SampleOptions
 ): AppData {
-  const jobs = buildJobs(today);
+  const jobs = createSampleJobs(today);
   const [clinic, cafe] = jobs;
   const getRandom = createSeededRandom(seed);
   const dates = listDates({
@@ -111,16 +120,16 @@ function buildData(
 
   const shifts = [
     ...listWorkDates(CLINIC_WEEKDAYS).map((date) =>
-      buildClinicShift(clinic, date, today, getRandom())
+      createClinicShift(clinic, date, today, getRandom())
     ),
-    ...listWorkDates(cafeWeekdays).map((date) => buildCafeShift(cafe, date, today, getRandom())),
+    ...listWorkDates(cafeWeekdays).map((date) => createCafeShift(cafe, date, today, getRandom())),
   ]
     .sort(compareShifts)
     .slice(-maxShiftCount);
   return {
     jobs,
     shifts,
-    payStubs: jobs.flatMap((job) => buildPayStubs(job, shifts, today)),
+    payStubs: jobs.flatMap((job) => createPayStubs(job, shifts, today)),
     taxProfile: TAX_PROFILE,
     settings: { ...EMPTY_APP_DATA.settings, onboarded: true, lastBackupDate: addDays(today, -11) },
   };
@@ -128,7 +137,7 @@ function buildData(
 
 /** Two jobs with a year of shifts through yesterday, none today, and some planned. */
 export function createSampleData(today: IsoDate): AppData {
-  return buildData(today, {
+  return createTwoJobData(today, {
     pastDayCount: 365,
     cafeWeekdays: [2, 6],
     maxShiftCount: Infinity,
@@ -138,7 +147,7 @@ export function createSampleData(today: IsoDate): AppData {
 
 /** Ten shifts a week, so 5,000 shifts span about ten years. */
 export function createSizedData(today: IsoDate, shiftCount: number, seed = 7): AppData {
-  return buildData(today, {
+  return createTwoJobData(today, {
     pastDayCount: shiftCount,
     cafeWeekdays: [0, 2, 4, 5, 6],
     maxShiftCount: shiftCount,

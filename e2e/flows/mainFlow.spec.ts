@@ -68,5 +68,7 @@ test('History renders only part of ten years', async ({ app, page }) => {
   await app.openPath('/?scenario=large&today=2027-12-15');
   await app.pressControls('History');
   await expect(app.getText('December 2027')).toBeVisible();
-  expect(await page.getByRole('button', { name: /gross/ }).count()).toBeLessThan(100);
+  const rows = page.getByRole('button', { name: /gross/ });
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(100);
 });

@@ -11,7 +11,7 @@ test('Home, Calendar and Period Detail', async ({ app, inspectState }) => {
   await app.pressControls('Back', /^Next paycheck/);
   await inspectState('long-period', 'Double time');
   await app.pressControls(/^Federal tax/);
-  await inspectState('long-period-explanation', 'Taxed for the year');
+  await inspectState('long-period-explanation', 'Yearly taxable pay');
   await app.pressControls('Close');
   await app.scrollToText('Net pay (estimate)');
   await inspectState('long-period-shifts', 'Covered triage');

@@ -31,6 +31,12 @@ describe('overtime rules', () => {
     expect(calculateEarnings({ otRule }, shifts).overtimeMinutes).toBe(expected);
   });
 
+  test('both gives daily overtime in a week under 40 hours', () => {
+    expect(calculateEarnings({ otRule: 'both' }, [{ durationMinutes: 600 }]).overtimeMinutes).toBe(
+      120
+    );
+  });
+
   test('two shifts on one date share the daily threshold', () => {
     const splitShifts = createJanuaryShifts([11, 11], { durationMinutes: 300 });
     expect(calculateEarnings({ otRule: 'daily8' }, splitShifts).overtimeMinutes).toBe(120);

@@ -1,7 +1,13 @@
 import type { Decimal } from 'decimal.js';
 
 import { isInRange, type DateRange } from './dates';
-import { groupIntoLines, listSegments, sumMinutes, type EarningsLine } from './earningsLines';
+import {
+  groupIntoLines,
+  isOvertimeLine,
+  listSegments,
+  sumMinutes,
+  type EarningsLine,
+} from './earningsLines';
 import { sumAmounts } from './money';
 import { allocateOvertime } from './overtime';
 import { calculateQualifiedOvertime } from './qualifiedOvertime';
@@ -52,9 +58,7 @@ export function calculateEarnings({
     lines,
     paidMinutes: sumMinutes(lines),
     regularMinutes: sumMinutes(lines.filter(({ type }) => type === 'regular')),
-    overtimeMinutes: sumMinutes(
-      lines.filter(({ type }) => type === 'overtime' || type === 'doubleTime')
-    ),
+    overtimeMinutes: sumMinutes(lines.filter(isOvertimeLine)),
     bonus,
     paycheckTips,
     cashTips,

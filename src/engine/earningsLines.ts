@@ -1,7 +1,7 @@
 import type { Decimal } from 'decimal.js';
 
 import { sumBy } from './collections';
-import { isInRange, type DateRange, type IsoDate } from './dates';
+import { isInRange, type DateRange } from './dates';
 import type { AllocatedShift } from './overtime';
 import {
   calculateHourlyPay,
@@ -9,7 +9,7 @@ import {
   getOvertimeMultiplier,
   getShiftRate,
 } from './rates';
-import type { OvertimeRule } from './records';
+import type { OvertimeRule, Shift } from './records';
 
 export const EARNINGS_TYPES = [
   'regular',
@@ -31,7 +31,7 @@ export interface OvertimeRateDetail {
 
 /** The minutes of one shift that have one type and one rate. */
 export interface EarningsSegment {
-  date: IsoDate;
+  shift: Shift;
   type: EarningsType;
   rate: Decimal;
   minutes: number;
@@ -58,14 +58,14 @@ function createOvertimeSegment(
   const multiplier = getOvertimeMultiplier(allocated.terms, type);
   const rate = shiftRate.plus(regularRate.times(multiplier.minus(1)));
   const rateDetail = { otRule: allocated.terms.otRule, shiftRate, regularRate, multiplier };
-  return { date: allocated.shift.date, type, rate, minutes, rateDetail };
+  return { shift: allocated.shift, type, rate, minutes, rateDetail };
 }
 
 function createBaseSegment(allocated: AllocatedShift): EarningsSegment {
   const { shift, pay, baseMinutes } = allocated;
   const shiftRate = getShiftRate(allocated);
   const rate = pay.payType === 'premium' ? shiftRate.times(pay.premiumMultiplier) : shiftRate;
-  return { date: shift.date, type: pay.payType, rate, minutes: baseMinutes };
+  return { shift, type: pay.payType, rate, minutes: baseMinutes };
 }
 
 /** Returns the segments of the shifts of `workweek` that are dated within `range`. */
@@ -89,6 +89,10 @@ export function listSegments(
     }
   }
   return segments;
+}
+
+export function isOvertimeLine({ type }: EarningsLine): boolean {
+  return type === 'overtime' || type === 'doubleTime';
 }
 
 export function sumMinutes(items: readonly { minutes: number }[]): number {

@@ -5,7 +5,7 @@ import { calculateEarnings, type Earnings } from './earnings';
 import { getJobTerms } from './jobs';
 import { memoizeByKey } from './memoize';
 import { ZERO } from './money';
-import { calculatePayPeriod, type PayPeriod } from './paycheck';
+import { calculatePayPeriod, type PayPeriod } from './payPeriod';
 import {
   getPeriodDates,
   MAX_PAYDAY_OFFSET_DAYS,
@@ -32,7 +32,7 @@ interface CalculationOptions {
 export const WORKED_ONLY: CalculationOptions = { includesPlanned: false };
 export const WITH_PLANNED: CalculationOptions = { includesPlanned: true };
 
-/** Calculates one job's periods on demand and caches them, so cost is independent of history. */
+/** Calculates one job's periods on demand and caches them, so one period costs at most a year of history. */
 export interface PayCalculator extends PayCalculatorInput {
   /** Lists the periods that have a shift of either status, oldest first, without calculating pay. */
   listPeriodDates(paydayRange?: DateRange): PeriodDates[];
@@ -83,9 +83,17 @@ export function createPayCalculator(input: PayCalculatorInput): PayCalculator {
     return candidates.filter(({ payday }) => isInRange(payday, paydayRange));
   }
 
+  function getWorkweekShifts(range: DateRange): Shift[] {
+    return getShifts(expandToWorkweeks(job, range, weekStart));
+  }
+
+  function isAffectedByPlannedShifts(range: DateRange): boolean {
+    return getWorkweekShifts(range).some(isPlanned);
+  }
+
   const getEarnings = memoizeByRangeAndOptions((range: DateRange, includesPlanned): Earnings => {
-    const shifts = getShifts(expandToWorkweeks(job, range, weekStart));
-    if (includesPlanned && !shifts.some(isPlanned)) {
+    const shifts = getWorkweekShifts(range);
+    if (includesPlanned && !isAffectedByPlannedShifts(range)) {
       return getEarnings(range, WORKED_ONLY);
     }
     const workweekShifts = includesPlanned ? shifts : shifts.filter(isWorked);
@@ -108,7 +116,7 @@ export function createPayCalculator(input: PayCalculatorInput): PayCalculator {
   const getPayPeriod = memoizeByRangeAndOptions(
     (dates: PeriodDates, includesPlanned): PayPeriod => {
       const earnings = getEarnings(dates, { includesPlanned });
-      if (includesPlanned && earnings === getEarnings(dates, WORKED_ONLY)) {
+      if (includesPlanned && !isAffectedByPlannedShifts(dates)) {
         return { ...getPayPeriod(dates, WORKED_ONLY), includesPlanned };
       }
       const yearToDateWages = getYearToDateWages(dates);

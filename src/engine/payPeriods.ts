@@ -1,5 +1,5 @@
 import { createPayCalculator } from './payCalculator';
-import type { PayPeriod } from './paycheck';
+import type { PayPeriod } from './payPeriod';
 import type { Job, Shift, TaxProfile } from './records';
 import { compareShifts, isWorked } from './shifts';
 

@@ -98,7 +98,10 @@ export type TaxProfile = Versioned<TaxTerms>;
 export interface PayStub {
   id: string;
   jobId: string;
+  /** The estimated payday when the stub was entered. */
   payday: IsoDate;
+  /** A date inside the stub's pay period. Unlike `payday`, it stays valid when the schedule changes. */
+  periodDate: IsoDate;
   net: DecimalString;
   gross: DecimalString | null;
   paidMinutes: number | null;

@@ -86,3 +86,9 @@ export function removeVersion<Terms extends object>(
   }));
   return joinVersions([...versions.slice(0, versionIndex), ...laterVersions]);
 }
+
+/** Returns the date on which the latest version takes effect, or null when it already has. */
+export function getFutureStartDate(record: Versioned<object>, today: IsoDate): IsoDate | null {
+  const endDate = record.previousVersions.at(-1)?.endDate;
+  return endDate && endDate >= today ? addDays(endDate, 1) : null;
+}

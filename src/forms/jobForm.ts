@@ -5,7 +5,7 @@ import type { FormDefinition } from './formDefinition';
 import { JOB_COLORS } from '../constants/dataColors';
 import { MAX_JOB_NAME_LENGTH, NUMBER_LIMITS } from '../constants/limits';
 import { getChangedFields } from '../engine/collections';
-import { getStartOfWeek, type IsoDate } from '../engine/dates';
+import { getStartOfWeek, getWeekday, type IsoDate } from '../engine/dates';
 import { OPTIONAL_JOB_DEFAULTS } from '../engine/defaults';
 import { getVersionedTerms } from '../engine/jobs';
 import type { Job, JobTerms } from '../engine/records';
@@ -82,6 +82,19 @@ export const JOB_FORM: FormDefinition<Job, JobFormValues> = {
   }),
 };
 
+/** Sets the workweek to match, unless the job has its own and the anchor keeps its weekday. */
+export function changeAnchorDate(
+  values: JobFormValues,
+  anchorDate: IsoDate,
+  weekStart: number
+): JobFormValues {
+  const weekday = getWeekday(anchorDate);
+  if (values.workweekStart !== null && weekday === getWeekday(values.anchorDate)) {
+    return { ...values, anchorDate };
+  }
+  return { ...values, anchorDate, workweekStart: weekday === weekStart ? null : weekday };
+}
+
 export function getChangedJobTerms(storedJob: Job, editedJob: Job): Partial<JobTerms> {
   // The round trip normalizes `hourlyRate`, so "24.00" and "24" are not a change.
   const uneditedJob = JOB_FORM.readValues(JOB_FORM.createValues(storedJob));
@@ -92,6 +105,15 @@ export function getChangedJobTerms(storedJob: Job, editedJob: Job): Partial<JobT
 /** A null `effectiveDate` applies the changed terms to every version. */
 export function applyJobEdit(storedJob: Job, editedJob: Job, effectiveDate: IsoDate | null): Job {
   const changes = getChangedJobTerms(storedJob, editedJob);
+  // A weekly anchor fixes the weekday only; unedited, it could halve the first bi-weekly period.
+  const becomesBiweekly = changes.payFrequency === 'biweekly' && !changes.anchorDate;
+  if (
+    becomesBiweekly &&
+    effectiveDate &&
+    getWeekday(effectiveDate) === getWeekday(storedJob.anchorDate)
+  ) {
+    changes.anchorDate = effectiveDate;
+  }
   const terms = applyDatedChange<JobTerms>(getVersionedTerms(storedJob), changes, effectiveDate);
   return { ...storedJob, ...terms, name: editedJob.name, color: editedJob.color };
 }

@@ -14,7 +14,7 @@ import { NUMBER_LIMITS } from '../constants/limits';
 import { MINUTES_PER_DAY } from '../engine/dates';
 import { MAX_PERIOD_DAYS } from '../engine/paySchedule';
 import type { PayStub } from '../engine/records';
-import { formatDurationInput } from '../lib/numberFormat';
+import { formatHourCount } from '../lib/numberFormat';
 
 type PayStubFigures = Pick<PayStub, 'net' | 'gross' | 'paidMinutes'>;
 
@@ -27,7 +27,7 @@ export const PAY_STUB_FORM: FormDefinition<
   createValues: ({ net, gross, paidMinutes }) => ({
     net: net && formatOptionalInput(net, 'dollars'),
     gross: formatOptionalInput(gross, 'dollars'),
-    hours: paidMinutes === null ? '' : formatDurationInput(paidMinutes),
+    hours: paidMinutes === null ? '' : formatHourCount(paidMinutes),
   }),
   schema: object({
     net: createNumberSchema(NUMBER_LIMITS.amount, 'Enter the net pay from your stub.'),

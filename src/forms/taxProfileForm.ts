@@ -10,9 +10,10 @@ import {
 } from './fields';
 import type { FormDefinition } from './formDefinition';
 import { NUMBER_LIMITS } from '../constants/limits';
-import type { IsoDate } from '../engine/dates';
-import type { TaxTerms } from '../engine/records';
+import { addDays, type IsoDate } from '../engine/dates';
+import type { TaxProfile, TaxTerms } from '../engine/records';
 import { getStateOptions } from '../engine/tax/stateOptions';
+import { applyDatedChange } from '../engine/versions';
 
 export type TaxProfileValues = TaxTerms & { stateRateOverride: string; localTaxRate: string };
 
@@ -70,4 +71,27 @@ export function changeFilingStatus(
   const changedValues = { ...values, filingStatus };
   if (values.allowances !== getStateOptions(values, today).defaultAllowances) return changedValues;
   return { ...changedValues, allowances: getStateOptions(changedValues, today).defaultAllowances };
+}
+
+/** A null `effectiveDate` means always. A state's own fields are never written to an earlier state. */
+export function applyTaxProfileEdit(
+  taxProfile: TaxProfile,
+  changes: Partial<TaxTerms>,
+  effectiveDate: IsoDate | null
+): TaxProfile {
+  const earlierState = taxProfile.previousVersions.findLast(
+    ({ stateCode }) => stateCode !== taxProfile.stateCode
+  );
+  const reachesEarlierState =
+    earlierState && (effectiveDate === null || effectiveDate <= earlierState.endDate);
+  if (!reachesEarlierState || changes.stateCode !== undefined) {
+    return applyDatedChange<TaxTerms>(taxProfile, changes, effectiveDate);
+  }
+  const { stateRateOverride, localTaxRate, county, allowances, ...federalChanges } = changes;
+  const editedSinceMove = applyDatedChange<TaxTerms>(
+    taxProfile,
+    changes,
+    addDays(earlierState.endDate, 1)
+  );
+  return applyDatedChange<TaxTerms>(editedSinceMove, federalChanges, effectiveDate);
 }

@@ -18,6 +18,7 @@ export interface DialogApi {
   ): Promise<Value | null>;
   showMessage(content: DialogContent): Promise<void>;
   showToast(options: ToastOptions): void;
+  dismissErrorToast(): void;
   /** Resolves every open dialog to null and removes the toast. */
   closeAllOverlays(): void;
 }

@@ -1,6 +1,5 @@
 import { useAppStore } from './useAppStore';
 import { useDialogs } from './useDialogs';
-import type { DialogContent } from '../components/ui/Dialog';
 import {
   EffectiveDateDialog,
   type EffectiveDateResult,
@@ -10,34 +9,20 @@ import {
   isLikelyJobCorrection,
   isLikelyTaxCorrection,
 } from '../engine/datedChanges';
-import { getJobTerms } from '../engine/jobs';
+import type { IsoDate } from '../engine/dates';
 import { getPeriodDates } from '../engine/paySchedule';
-import type { Job, JobTerms, TaxProfile, TaxTerms } from '../engine/records';
+import type { Job, TaxProfile, TaxTerms } from '../engine/records';
 import { listUnpaidPeriods } from '../engine/reports/periodEstimates';
-import { applyDatedChange } from '../engine/versions';
 import { applyJobEdit, getChangedJobTerms } from '../forms/jobForm';
+import { applyTaxProfileEdit } from '../forms/taxProfileForm';
+import {
+  describeChangeEffect,
+  describeRateChangeEffect,
+  findContextSuggestion,
+} from '../lib/effectiveDateText';
 import { formatRate } from '../lib/numberFormat';
 import { selectCalculator, selectCalculators } from '../store/selectors/calculators';
 import { selectTaxProfile, selectToday } from '../store/selectors/records';
-
-const GENERIC_CONTENT: DialogContent = {
-  icon: 'calendar-edit',
-  title: 'When does this change start?',
-  message: 'Earlier paychecks stay as they are.',
-};
-
-function describeJobChange(
-  currentTerms: JobTerms,
-  { hourlyRate }: Partial<JobTerms>
-): DialogContent {
-  if (hourlyRate === undefined) return GENERIC_CONTENT;
-  return {
-    icon:
-      Number(hourlyRate) > Number(currentTerms.hourlyRate) ? 'trending-up' : GENERIC_CONTENT.icon,
-    title: `When does ${formatRate(hourlyRate)} start?`,
-    message: `Earlier shifts keep their ${formatRate(currentTerms.hourlyRate)} rate.`,
-  };
-}
 
 /**
  * Each function resolves to the record to store, or to null when the user cancels. It asks for an
@@ -48,7 +33,7 @@ interface EffectiveDatePrompts {
   resolveTaxProfileEdit(changes: Partial<TaxTerms>): Promise<TaxProfile | null>;
 }
 
-export function useEffectiveDatePrompts(): EffectiveDatePrompts {
+export function useEffectiveDatePrompts(correctionDate: IsoDate | undefined): EffectiveDatePrompts {
   const store = useAppStore();
   const { openDialog } = useDialogs();
 
@@ -60,15 +45,24 @@ export function useEffectiveDatePrompts(): EffectiveDatePrompts {
     const storedJob = calculator.job;
     const changes = getChangedJobTerms(storedJob, editedJob);
     const job = applyJobEdit(storedJob, editedJob, null);
-    if (Object.keys(changes).length === 0 || !changesEndedPeriod(calculator, { job }, today))
+    if (Object.keys(changes).length === 0 || !changesEndedPeriod(calculator, { job }, today)) {
       return job;
+    }
 
+    const { hourlyRate } = changes;
+    const defaultSuggestion = {
+      label: 'This pay period',
+      date: getPeriodDates(storedJob, today).start,
+    };
     const result = await openDialog<EffectiveDateResult>((closeDialog) => (
       <EffectiveDateDialog
-        {...describeJobChange(getJobTerms(storedJob, today), changes)}
-        suggestedLabel="This pay period"
-        suggestedDate={getPeriodDates(storedJob, today).start}
+        icon={Number(hourlyRate) > Number(storedJob.hourlyRate) ? 'trending-up' : undefined}
+        title={hourlyRate && `When does ${formatRate(hourlyRate)} start?`}
+        suggestion={findContextSuggestion(storedJob, today, correctionDate) ?? defaultSuggestion}
         isLikelyCorrection={isLikelyJobCorrection(changes)}
+        describeEffect={(date) =>
+          hourlyRate ? describeRateChangeEffect(storedJob, date) : describeChangeEffect(date)
+        }
         onClose={closeDialog}
       />
     ));
@@ -82,21 +76,26 @@ export function useEffectiveDatePrompts(): EffectiveDatePrompts {
     if (Object.keys(changes).length === 0) return storedProfile;
 
     const calculators = selectCalculators(state);
-    const taxProfile = applyDatedChange<TaxTerms>(storedProfile, changes, null);
-    if (!calculators.some((calculator) => changesEndedPeriod(calculator, { taxProfile }, today)))
+    const taxProfile = applyTaxProfileEdit(storedProfile, changes, null);
+    if (!calculators.some((calculator) => changesEndedPeriod(calculator, { taxProfile }, today))) {
       return taxProfile;
+    }
 
     const nextPayday = listUnpaidPeriods(calculators, today).at(0)?.dates.payday;
+    const defaultSuggestion = nextPayday
+      ? { label: 'Next payday', date: nextPayday }
+      : { label: 'Today', date: today };
     const result = await openDialog<EffectiveDateResult>((closeDialog) => (
       <EffectiveDateDialog
-        {...GENERIC_CONTENT}
-        suggestedLabel={nextPayday ? 'Next payday' : 'Today'}
-        suggestedDate={nextPayday ?? today}
+        suggestion={
+          findContextSuggestion(storedProfile, today, correctionDate) ?? defaultSuggestion
+        }
         isLikelyCorrection={isLikelyTaxCorrection(storedProfile, changes)}
+        describeEffect={describeChangeEffect}
         onClose={closeDialog}
       />
     ));
-    return result && applyDatedChange<TaxTerms>(storedProfile, changes, result.effectiveDate);
+    return result && applyTaxProfileEdit(storedProfile, changes, result.effectiveDate);
   }
 
   return { resolveJobEdit, resolveTaxProfileEdit };

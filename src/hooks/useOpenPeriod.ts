@@ -1,5 +1,5 @@
 import { useAppNavigation } from './useAppNavigation';
-import type { PayPeriod } from '../engine/paycheck';
+import type { PayPeriod } from '../engine/payPeriod';
 
 /** Returns a function that opens Period Detail on the calculation that produced `period`. */
 export function useOpenPeriod(): (period: PayPeriod) => void {

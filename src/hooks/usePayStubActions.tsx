@@ -3,15 +3,16 @@ import { useFormSheet } from './useFormSheet';
 import { useSave } from './useSave';
 import { useServices } from './useServices';
 import { PayStubFields } from '../components/period/PayStubFields';
-import type { PayPeriod } from '../engine/paycheck';
+import type { PayPeriod } from '../engine/payPeriod';
 import type { PayStub } from '../engine/records';
+import { getMiddleDate } from '../engine/reports/payStubMatching';
 import { BLANK_PAY_STUB_FIGURES, PAY_STUB_FORM } from '../forms/payStubForm';
 import { deletePayStub, savePayStub } from '../store/thunks/payStubs';
 
 interface PayStubActions {
-  addStub(paycheck: PayPeriod): Promise<void>;
-  editStub(stub: PayStub): Promise<void>;
-  removeStub(stub: PayStub): Promise<void>;
+  addPayStub(period: PayPeriod): Promise<void>;
+  editPayStub(stub: PayStub): Promise<void>;
+  confirmPayStubDeletion(stub: PayStub): Promise<void>;
 }
 
 export function usePayStubActions(): PayStubActions {
@@ -20,7 +21,7 @@ export function usePayStubActions(): PayStubActions {
   const openFormSheet = useFormSheet();
   const runSave = useSave();
 
-  async function editStub(stub: PayStub): Promise<void> {
+  async function editPayStub(stub: PayStub): Promise<void> {
     await openFormSheet({
       title: 'Your pay stub',
       form: PAY_STUB_FORM,
@@ -30,7 +31,7 @@ export function usePayStubActions(): PayStubActions {
     });
   }
 
-  async function removeStub(stub: PayStub): Promise<void> {
+  async function confirmPayStubDeletion(stub: PayStub): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
       tone: 'error',
@@ -42,9 +43,15 @@ export function usePayStubActions(): PayStubActions {
   }
 
   return {
-    addStub: ({ jobId, payday }) =>
-      editStub({ id: generateId(), jobId, payday, ...BLANK_PAY_STUB_FIGURES }),
-    editStub,
-    removeStub,
+    addPayStub: ({ jobId, start, end, payday }) =>
+      editPayStub({
+        id: generateId(),
+        jobId,
+        payday,
+        periodDate: getMiddleDate({ start, end }),
+        ...BLANK_PAY_STUB_FIGURES,
+      }),
+    editPayStub,
+    confirmPayStubDeletion,
   };
 }

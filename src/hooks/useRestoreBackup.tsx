@@ -43,8 +43,9 @@ export function useRestoreBackup(): () => Promise<void> {
       confirmLabel: replacesRecords ? 'Replace' : 'Restore',
       children: <RestoreComparison backupData={backup.data} currentData={currentData} />,
     });
-    if (isConfirmed && (await runSave(restoreBackup(backup))).isSaved)
+    if (isConfirmed && (await runSave(restoreBackup(backup))).isSaved) {
       showToast({ message: 'Backup restored' });
+    }
   }
 
   return () => runAsUnfinishedTask(pickAndRestoreBackup);

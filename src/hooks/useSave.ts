@@ -15,9 +15,10 @@ type RunSave = <Result>(
 /** Returns a function that dispatches a writing thunk and reports its failure to the user. */
 export function useSave(): RunSave {
   const dispatch = useAppDispatch();
-  const { showMessage, showToast } = useDialogs();
+  const { dismissErrorToast, showMessage, showToast } = useDialogs();
 
   return async (thunk, failureActions) => {
+    dismissErrorToast();
     try {
       return { isSaved: true, result: await dispatch(thunk) };
     } catch (error) {

@@ -4,12 +4,15 @@ import { NewerVersionError, ValueTooLargeError } from '../storage/errors';
 
 /** Names the cause of an error from `readBackupFile` and the next step. */
 export function describeBackupError(error: unknown): string {
-  if (error instanceof NewerVersionError)
+  if (error instanceof NewerVersionError) {
     return 'This backup was made by a newer version of Shiftworth. Update the app, then try again.';
-  if (error instanceof ValueTooLargeError)
+  }
+  if (error instanceof ValueTooLargeError) {
     return 'This file is too large to be a Shiftworth backup. Pick another file.';
-  if (!(error instanceof InvalidBackupError))
+  }
+  if (!(error instanceof InvalidBackupError)) {
     return 'This file couldn’t be read. Check that it’s a Shiftworth backup and that it’s downloaded to this phone.';
+  }
   switch (error.defect) {
     case 'empty':
       return 'This file is empty. Copy it to this phone again, or pick another backup.';

@@ -4,7 +4,7 @@ import { createCalculator } from '../../test/support/payCalculation';
 
 const YEAR_2027 = { start: '2027-01-01', end: '2027-12-31' };
 
-test('the file starts with a byte order mark and keeps accents', () => {
+test('a byte order mark precedes accented text', () => {
   expect(serializeCsv([{ Job: 'Café' }])).toBe('\uFEFFJob\r\nCafé');
 });
 
@@ -30,7 +30,7 @@ test('a shift row has its times, hours and rate', () => {
     '\r\n'
   );
   expect(line).toBe(
-    '2027-01-11,Example job,10:00 PM,6:00 AM,30,7.50,Worked,Regular,22.125,0.00,0.00,12.00,"Busy, ""short"" night"'
+    '2027-01-11,Example job,10:00 PM,6:00 AM,30,7.5,0,,Worked,Regular,22.125,0.00,0.00,12.00,"Busy, ""short"" night"'
   );
 });
 
@@ -43,5 +43,18 @@ test('paycheck rows count worked shifts only', () => {
       'Social Security': '9.92',
       'Net pay (estimate)': '147.76',
     },
+  ]);
+});
+
+test('overtime is on the row of the shift that has it', () => {
+  const shifts = createJanuaryShifts([11, 12, 13, 14], { durationMinutes: 620 });
+  const rows = listShiftRows([createCalculator({ shifts })], YEAR_2027);
+  expect(rows.map((row) => row['Overtime hours'])).toEqual(['0', '0', '0', '1.3333']);
+});
+
+test('planned hours are not in the paid column', () => {
+  const shifts = [createShift({ status: 'planned' })];
+  expect(listShiftRows([createCalculator({ shifts })], YEAR_2027)).toMatchObject([
+    { 'Paid hours': '', 'Planned hours': '8' },
   ]);
 });

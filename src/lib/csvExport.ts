@@ -2,18 +2,19 @@ import Papa from 'papaparse';
 
 import { formatTime } from './dateFormat';
 import { DEDUCTION_LABELS } from './deductionLabels';
-import { formatPlainAmount } from './numberFormat';
+import { formatHourCount, formatPlainAmount } from './numberFormat';
 import { EARNINGS_TYPE_LABELS, SHIFT_STATUS_LABELS } from '../constants/labels';
-import { compareStrings } from '../engine/collections';
+import { compareStrings, groupByKey } from '../engine/collections';
 import { type DateRange } from '../engine/dates';
 import { DEDUCTION_DISPLAY_ORDER } from '../engine/deductions';
+import { isOvertimeLine, sumMinutes } from '../engine/earningsLines';
 import { getJobTerms } from '../engine/jobs';
-import type { PayCalculator } from '../engine/payCalculator';
-import { convertToHours, type PayPeriod } from '../engine/paycheck';
+import { WORKED_ONLY, type PayCalculator } from '../engine/payCalculator';
+import { convertToHours, type PayPeriod } from '../engine/payPeriod';
 import { getShiftRate } from '../engine/rates';
 import type { Job, Shift } from '../engine/records';
 import { listWorkedPaychecks } from '../engine/reports/periodEstimates';
-import { compareShifts, getPaidMinutes, getShiftPay } from '../engine/shifts';
+import { compareShifts, getPaidMinutes, getShiftPay, isWorked } from '../engine/shifts';
 
 /** Keys are column headings. */
 export type CsvRow = Record<string, string | number>;
@@ -28,7 +29,13 @@ export function serializeCsv(rows: CsvRow[]): string {
   return BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: FORMULA_PREFIX_PATTERN });
 }
 
-function createShiftRow(job: Job, shift: Shift): CsvRow {
+/** Four decimals keep a column's sum equal to the total that the app shows. */
+function formatCsvHours(minutes: number): string {
+  return formatHourCount(minutes, 4);
+}
+
+function createShiftRow(job: Job, shift: Shift, overtimeMinutes: number): CsvRow {
+  const hours = formatCsvHours(getPaidMinutes(shift));
   const pay = getShiftPay(shift);
   return {
     Date: shift.date,
@@ -36,7 +43,9 @@ function createShiftRow(job: Job, shift: Shift): CsvRow {
     Start: shift.startMinute === null ? '' : formatTime(shift.startMinute),
     End: shift.endMinute === null ? '' : formatTime(shift.endMinute),
     'Unpaid break (minutes)': shift.breakMinutes,
-    'Paid hours': convertToHours(getPaidMinutes(shift)),
+    'Paid hours': isWorked(shift) ? hours : '',
+    'Overtime hours': isWorked(shift) ? formatCsvHours(overtimeMinutes) : '',
+    'Planned hours': isWorked(shift) ? '' : hours,
     Status: SHIFT_STATUS_LABELS[shift.status],
     'Pay type': EARNINGS_TYPE_LABELS[pay.payType],
     'Hourly rate': formatPlainAmount(getShiftRate({ pay, terms: getJobTerms(job, shift.date) })),
@@ -64,13 +73,26 @@ function createPaycheckRow(job: Job, paycheck: PayPeriod): CsvRow {
   };
 }
 
+function listJobShiftRows(
+  calculator: PayCalculator,
+  range: DateRange
+): { shift: Shift; row: CsvRow }[] {
+  const overtimeLines = calculator.getEarnings(range, WORKED_ONLY).lines.filter(isOvertimeLine);
+  const segmentsByShiftId = groupByKey(
+    overtimeLines.flatMap((line) => line.segments),
+    ({ shift }) => shift.id
+  );
+  return calculator.getShifts(range).map((shift) => ({
+    shift,
+    row: createShiftRow(calculator.job, shift, sumMinutes(segmentsByShiftId.get(shift.id) ?? [])),
+  }));
+}
+
 export function listShiftRows(calculators: readonly PayCalculator[], range: DateRange): CsvRow[] {
   return calculators
-    .flatMap((calculator) =>
-      calculator.getShifts(range).map((shift) => ({ job: calculator.job, shift }))
-    )
+    .flatMap((calculator) => listJobShiftRows(calculator, range))
     .sort((left, right) => compareShifts(left.shift, right.shift))
-    .map(({ job, shift }) => createShiftRow(job, shift));
+    .map(({ row }) => row);
 }
 
 export function listPaycheckRows(

@@ -15,6 +15,8 @@ export const DEDUCTION_LABELS: Record<DeductionType, string> = {
 
 export const CASH_TIPS_RECEIVED_LABEL = 'Cash tips you already have';
 
+export const NET_PAY_LABEL = 'Net pay (estimate)';
+
 interface NamedDeduction {
   type: DeductionType;
   stateName?: string;

@@ -1,13 +1,13 @@
 import { formatDate, formatDateRange } from './dateFormat';
 import { formatHoursAndGross, formatMoney } from './numberFormat';
-import { summarizeStubCheck } from './stubCheckFormat';
+import { summarizePayStubCheck } from './payStubCheckFormat';
 import type { Tone } from '../constants/theme';
 import { compareStrings, groupByKey } from '../engine/collections';
 import { type IsoDate } from '../engine/dates';
-import type { PayPeriod } from '../engine/paycheck';
+import type { PayPeriod } from '../engine/payPeriod';
 import type { PayStub } from '../engine/records';
 import { checkPayStubs } from '../engine/reports/payStubCheck';
-import { findPeriodStubs } from '../engine/reports/payStubMatching';
+import { findPeriodPayStubs } from '../engine/reports/payStubMatching';
 import { estimatePeriod, type PeriodReference } from '../engine/reports/periodEstimates';
 
 /** The rows that History renders before its first layout. */
@@ -53,14 +53,14 @@ export function describeHistoryPeriod(
   payStubs: readonly PayStub[],
   today: IsoDate
 ): HistoryRowText {
-  const { job, dates, worked, primary: period } = estimatePeriod(reference);
-  const check = checkPayStubs(worked, findPeriodStubs(job, dates, payStubs));
-  const stubSummary = check && summarizeStubCheck(check);
+  const { dates, worked, primary: period } = estimatePeriod(reference);
+  const check = checkPayStubs(worked, findPeriodPayStubs(worked, payStubs));
+  const stubSummary = check && summarizePayStubCheck(check);
   return {
     title: formatDateRange(dates),
     subtitle: formatHoursAndGross(period.earnings),
     amount: formatMoney(period.net),
-    caption: stubSummary?.label ?? describeProgress(period, today),
+    caption: stubSummary?.shortLabel ?? describeProgress(period, today),
     captionTone: stubSummary?.tone,
     period,
   };

@@ -47,6 +47,13 @@ export function formatHours(minutes: number): string {
   return `${formatHourCount(minutes)}\u00A0h`;
 }
 
+/** Uses hours and minutes when two decimals would be inexact, so that hours × rate adds up. */
+export function formatExactHours(minutes: number): string {
+  if (minutes % 3 === 0) return formatHours(minutes);
+  const remainderMinutes = minutes % MINUTES_PER_HOUR;
+  return `${formatHours(minutes - remainderMinutes)} ${remainderMinutes}\u00A0min`;
+}
+
 export function formatHoursAndGross(totals: { paidMinutes: number; gross: Decimal }): string {
   return joinDetails(formatHours(totals.paidMinutes), `${formatMoney(totals.gross)} gross`);
 }

@@ -45,11 +45,11 @@ test('state tax is explained step by step', () => {
   expect(listExplanationAmounts(period, 'Illinois tax')).toEqual([
     ['Gross pay', '$1,000.00'],
     ['Pre-tax deductions', '−$100.00'],
-    ['Taxed pay', '$900.00'],
+    ['Taxable pay', '$900.00'],
     ['A year at this pay', '$46,800.00'],
     ['1 allowance', '−$3,025.00'],
-    ['Taxed for the year', '$43,775.00'],
-    ['Tax for the year', '$2,166.86'],
+    ['Yearly taxable pay', '$43,775.00'],
+    ['Yearly tax', '$2,166.86'],
     ['This paycheck’s share', '$41.67'],
     ['Withheld (estimate)', '$41.67'],
   ]);

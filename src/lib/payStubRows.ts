@@ -1,6 +1,6 @@
 import type { Decimal } from 'decimal.js';
 
-import { CASH_TIPS_RECEIVED_LABEL, getDeductionLabel } from './deductionLabels';
+import { CASH_TIPS_RECEIVED_LABEL, getDeductionLabel, NET_PAY_LABEL } from './deductionLabels';
 import { DEDUCTION_COLORS } from '../constants/dataColors';
 import { EARNINGS_TYPE_LABELS } from '../constants/labels';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../engine/deductions';
 import { EARNINGS_TYPES, type EarningsLine, type EarningsType } from '../engine/earningsLines';
 import { ZERO } from '../engine/money';
-import type { PayPeriod } from '../engine/paycheck';
+import type { PayPeriod } from '../engine/payPeriod';
 import { explainFederalTax, explainLocalTax, explainStateTax } from './explanations/incomeTaxes';
 import {
   explainOvertimeLine,
@@ -22,7 +22,12 @@ import {
   explainSocialSecurity,
   explainStatePayrollTax,
 } from './explanations/payrollTaxes';
-import { createRow, createSubtotalRow, listSubtractionRows } from './explanations/rows';
+import {
+  createRow,
+  createSubtotalRow,
+  createTotalRow,
+  listSubtractionRows,
+} from './explanations/rows';
 import type { Explanation, ExplanationRow } from './explanations/types';
 import { formatDeduction, formatHours, formatMoney } from './numberFormat';
 
@@ -49,8 +54,9 @@ function listEarningsRows({ earnings, jobTerms }: PayPeriod, type: EarningsType)
   const lines = earnings.lines.filter((line) => line.type === type);
   if (lines.length > 0) return lines.map(createEarningsRow);
   const emptyRow = createRow(EARNINGS_TYPE_LABELS[type], 0, formatHours(0));
-  if (type === 'overtime')
+  if (type === 'overtime') {
     return [{ ...emptyRow, explanation: explainOvertimeRule(jobTerms.otRule) }];
+  }
   return type === 'regular' ? [emptyRow] : [];
 }
 
@@ -79,7 +85,7 @@ function createDeductionRow(period: PayPeriod, line: DeductionLine): PayStubRow 
   const dueExplanation = period.earnings.paidMinutes > 0 ? explainDueTax(period, line) : null;
   const closingRows: ExplanationRow[] = [
     ...listSubtractionRows('Not covered by this paycheck', uncoveredAmount),
-    { ...createRow('Withheld (estimate)', amount), emphasis: 'total' },
+    createTotalRow('Withheld (estimate)', amount),
   ];
   return {
     label: getDeductionLabel({
@@ -87,7 +93,7 @@ function createDeductionRow(period: PayPeriod, line: DeductionLine): PayStubRow 
       stateName: period.withholding.stateTable?.name,
       payrollTaxName: payrollTax?.rule.name,
     }),
-    detail: uncoveredAmount.isZero() ? undefined : `${formatMoney(uncoveredAmount)} not covered`,
+    detail: uncoveredAmount.isZero() ? undefined : `${formatMoney(uncoveredAmount)} still owed`,
     amount: formatDeduction(amount),
     dotColor: DEDUCTION_COLORS[type],
     explanation: dueExplanation && {
@@ -120,6 +126,6 @@ export function listPayStubRows(period: PayPeriod): PayStubRow[] {
     createSubtotalRow('Gross pay', period.gross),
     ...listSubtractionRows(CASH_TIPS_RECEIVED_LABEL, cashTips),
     ...listDisplayedDeductions(period).map((line) => createDeductionRow(period, line)),
-    { ...createRow('Net pay (estimate)', period.net), emphasis: 'total' },
+    createTotalRow(NET_PAY_LABEL, period.net),
   ];
 }

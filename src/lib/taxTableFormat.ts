@@ -11,7 +11,7 @@ export function describeProvisionalTable(
     case 'carriedForward':
       return `The ${tableYear} tables for ${name} weren’t available, so its ${tableYear - 1} tables are used.`;
     case 'derived':
-      return `The ${tableYear} tables for ${name} weren’t available, so its ${tableYear} rates are used with ${tableYear - 1} allowances.`;
+      return `The ${tableYear} tables for ${name} weren’t available, so they’re worked out from its ${tableYear} tax rates.`;
   }
 }
 

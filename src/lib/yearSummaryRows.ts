@@ -1,6 +1,6 @@
-import { CASH_TIPS_RECEIVED_LABEL, getDeductionLabel } from './deductionLabels';
+import { CASH_TIPS_RECEIVED_LABEL, getDeductionLabel, NET_PAY_LABEL } from './deductionLabels';
 import { DEDUCTION_COLORS } from '../constants/dataColors';
-import { createRow, createSubtotalRow, listSubtractionRows } from './explanations/rows';
+import { createSubtotalRow, createTotalRow, listSubtractionRows } from './explanations/rows';
 import { formatDeduction } from './numberFormat';
 import type { PayStubRow } from './payStubRows';
 import type { YearSummary } from '../engine/reports/yearSummary';
@@ -19,6 +19,6 @@ export function listYearSummaryRows({
       amount: formatDeduction(deduction.amount),
       dotColor: DEDUCTION_COLORS[deduction.type],
     })),
-    { ...createRow('Net pay (estimate)', net), emphasis: 'total' },
+    createTotalRow(NET_PAY_LABEL, net),
   ];
 }

@@ -1,8 +1,8 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 
+import { SubmitButton } from '../components/form/SubmitButton';
 import { JobFields } from '../components/jobs/JobFields';
-import { Button } from '../components/ui/Button';
 import { ListCard } from '../components/ui/Card';
 import { MenuRow } from '../components/ui/MenuRow';
 import { Notice } from '../components/ui/Notice';
@@ -43,7 +43,7 @@ export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>): ReactEleme
   const runSave = useSave();
   const { requestConfirmation } = useDialogs();
   const toggleJobArchived = useJobArchiving();
-  const { resolveJobEdit } = useEffectiveDatePrompts();
+  const { resolveJobEdit } = useEffectiveDatePrompts(route.params?.correctionDate);
 
   const { formik, closeScreen } = useEditorForm(JOB_FORM, job, async (editedJob) => {
     const resolvedJob = await resolveJobEdit(editedJob);
@@ -52,8 +52,9 @@ export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>): ReactEleme
 
   async function removeJobVersion(versionIndex: number): Promise<void> {
     const changedJob = { ...job, ...removeVersion<JobTerms>(getVersionedTerms(job), versionIndex) };
-    if ((await runSave(saveJob(changedJob))).isSaved)
+    if ((await runSave(saveJob(changedJob))).isSaved) {
       await replaceInitialValues(formik, JOB_FORM.createValues(changedJob));
+    }
   }
 
   async function toggleArchived(): Promise<void> {
@@ -77,7 +78,7 @@ export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>): ReactEleme
   return (
     <Screen
       header={<ScreenHeader isEditor title={jobId ? 'Edit job' : 'New job'} />}
-      footer={<Button label="Save" isDisabled={formik.isSubmitting} onPress={formik.submitForm} />}
+      footer={<SubmitButton label="Save" formik={formik} />}
     >
       {job.archived && (
         <Notice
@@ -88,7 +89,7 @@ export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>): ReactEleme
           This job is archived.
         </Notice>
       )}
-      <FutureVersionNotice versions={versions} today={today} />
+      <FutureVersionNotice<JobTerms> record={job} today={today} summarizeTerms={summarizeJobPay} />
       <FormikProvider value={formik}>
         <JobFields today={today} weekStart={weekStart} />
       </FormikProvider>

@@ -7,6 +7,7 @@ import { ListCard } from '../components/ui/Card';
 import { Chip } from '../components/ui/Chip';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Icon } from '../components/ui/Icon';
+import { PaycheckIllustration } from '../components/ui/PaycheckIllustration';
 import { SectionLabel } from '../components/ui/SectionLabel';
 import { TabScreen } from '../components/ui/TabScreen';
 import { getJobTerms } from '../engine/jobs';
@@ -39,7 +40,7 @@ export function JobsScreen(): ReactElement {
     >
       {jobs.length === 0 && (
         <EmptyState
-          picture="briefcase-outline"
+          picture={<PaycheckIllustration icon="briefcase-outline" />}
           title="No jobs yet"
           message="Add each job with its own rate and payday, and see them all in one place."
         >

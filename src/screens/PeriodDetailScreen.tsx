@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { PayStubSection } from './period/PayStubSection';
 import { PayBreakdown } from '../components/period/PayBreakdown';
-import { PeriodNotices } from '../components/period/PeriodNotices';
 import { TakeHomeCard } from '../components/period/TakeHomeCard';
+import { TaxNotices } from '../components/period/TaxNotices';
+import { UncoveredAmountNotice } from '../components/period/UncoveredAmountNotice';
 import { ShiftList } from '../components/shifts/ShiftList';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -19,7 +20,6 @@ import { useAppSelector } from '../hooks/useAppStore';
 import { useFileSave } from '../hooks/useFileSave';
 import { useShiftActions } from '../hooks/useShiftActions';
 import { useShiftNavigation } from '../hooks/useShiftNavigation';
-import { listShiftRows } from '../lib/csvExport';
 import { formatDate, formatDateRange } from '../lib/dateFormat';
 import { formatHours } from '../lib/numberFormat';
 import { listDisplayedDeductions, listPayStubRows } from '../lib/payStubRows';
@@ -27,7 +27,7 @@ import { joinDetails } from '../lib/text';
 import type { ScreenProps } from '../navigation/types';
 import { selectCalculator } from '../store/selectors/calculators';
 import { selectToday } from '../store/selectors/records';
-import { saveCsvFile } from '../store/thunks/csvFiles';
+import { saveTimesheetFile } from '../store/thunks/csvFiles';
 
 const CALCULATION_OPTIONS = [
   { value: false, label: 'Worked only' },
@@ -61,18 +61,13 @@ export function PeriodDetailScreen({
     );
   }
 
-  const { job, dates, worked, withPlanned, workedMinutes, plannedMinutes } = estimatePeriodOfDate(
-    calculator,
-    date
-  );
+  const estimate = estimatePeriodOfDate(calculator, date);
+  const { job, dates, worked, withPlanned, workedMinutes, plannedMinutes } = estimate;
   const period = includesPlanned ? withPlanned : worked;
   const shifts = calculator.getShifts(dates);
 
   const saveTimesheet = (): Promise<void> =>
-    runFileSave(
-      saveCsvFile(`timesheet-${dates.start}`, listShiftRows([calculator], dates)),
-      'Timesheet saved'
-    );
+    runFileSave(saveTimesheetFile([calculator], dates), 'Timesheet saved');
 
   function addShift(): void {
     openNewShift({ jobId, date: isInRange(today, dates) ? today : dates.start });
@@ -100,19 +95,28 @@ export function PeriodDetailScreen({
         subtitle={`Payday ${formatDate(dates.payday, 'weekdayMonthDay')}`}
         onStep={(direction) => setDate(addDays(direction < 0 ? dates.start : dates.end, direction))}
       />
-      <SegmentedControl
-        label="Shifts to count"
-        options={CALCULATION_OPTIONS}
-        value={includesPlanned}
-        onChange={setIncludesPlanned}
+      {shifts.length > 0 && (
+        <>
+          <SegmentedControl
+            label="Shifts to count"
+            options={CALCULATION_OPTIONS}
+            value={includesPlanned}
+            onChange={setIncludesPlanned}
+          />
+          <TakeHomeCard
+            label="Estimated take-home"
+            net={period.net}
+            earnings={period.earnings}
+            deductions={listDisplayedDeductions(period)}
+          />
+          <UncoveredAmountNotice period={period} />
+        </>
+      )}
+      <PayStubSection
+        estimate={estimate}
+        onMarkWorked={() => markWorked(shifts)}
+        onSaveTimesheet={saveTimesheet}
       />
-      <TakeHomeCard
-        label="Estimated take-home"
-        net={period.net}
-        earnings={period.earnings}
-        deductions={listDisplayedDeductions(period)}
-      />
-      <PayStubSection job={job} paycheck={worked} onSaveTimesheet={saveTimesheet} />
       {shifts.length === 0 ? (
         <EmptyState
           picture="calendar-blank-outline"
@@ -124,10 +128,7 @@ export function PeriodDetailScreen({
       ) : (
         <>
           <PayBreakdown rows={listPayStubRows(period)} />
-          <PeriodNotices
-            period={period}
-            onEditTaxProfile={() => navigation.navigate('TaxProfile')}
-          />
+          <TaxNotices period={period} onEditTaxProfile={() => navigation.navigate('TaxProfile')} />
           <SectionLabel>
             {joinDetails(
               'Shifts',

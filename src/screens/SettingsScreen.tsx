@@ -16,13 +16,13 @@ import { useSave } from '../hooks/useSave';
 import { formatDate } from '../lib/dateFormat';
 import { summarizeTaxTerms } from '../lib/termsFormat';
 import { selectLockConfiguration } from '../store/selectors/lock';
-import { selectSettings, selectTaxProfile, selectToday } from '../store/selectors/records';
+import { selectSettings, selectCurrentTaxTerms, selectToday } from '../store/selectors/records';
 import { updateSettings } from '../store/thunks/settings';
 
 export function SettingsScreen(): ReactElement {
   const { navigate } = useAppNavigation();
   const today = useAppSelector(selectToday);
-  const taxProfile = useAppSelector(selectTaxProfile);
+  const taxTerms = useAppSelector(selectCurrentTaxTerms);
   const { weekStart, lastBackupDate } = useAppSelector(selectSettings);
   const lock = useAppSelector(selectLockConfiguration);
   const { requestChoice } = useDialogs();
@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactElement {
         <MenuRow
           icon="bank-outline"
           label="Tax profile"
-          value={summarizeTaxTerms(taxProfile)}
+          value={summarizeTaxTerms(taxTerms)}
           onPress={() => navigate('TaxProfile')}
         />
         <MenuRow

@@ -2,8 +2,8 @@ import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 
 import { FormTextField } from '../components/form/FormTextField';
+import { SubmitButton } from '../components/form/SubmitButton';
 import { TaxBasicsFields } from '../components/taxes/TaxBasicsFields';
-import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
@@ -20,15 +20,16 @@ import { useEffectiveDatePrompts } from '../hooks/useEffectiveDatePrompts';
 import { replaceInitialValues } from '../hooks/useModelForm';
 import { useSave } from '../hooks/useSave';
 import { describeTaxTerms, summarizeTaxTerms } from '../lib/termsFormat';
+import type { ScreenProps } from '../navigation/types';
 import { selectTaxProfile, selectToday } from '../store/selectors/records';
 import { saveTaxProfile } from '../store/thunks/settings';
 
-export function TaxProfileScreen(): ReactElement {
+export function TaxProfileScreen({ route }: ScreenProps<'TaxProfile'>): ReactElement {
   const today = useAppSelector(selectToday);
   const taxProfile = useAppSelector(selectTaxProfile);
   const versions = listVersions<TaxTerms>(taxProfile);
   const runSave = useSave();
-  const { resolveTaxProfileEdit } = useEffectiveDatePrompts();
+  const { resolveTaxProfileEdit } = useEffectiveDatePrompts(route.params?.correctionDate);
   const form = createTaxProfileForm(today);
 
   const { formik } = useEditorForm(form, taxProfile, async (editedTerms) => {
@@ -38,16 +39,21 @@ export function TaxProfileScreen(): ReactElement {
 
   async function removeProfileVersion(versionIndex: number): Promise<void> {
     const changedProfile = removeVersion<TaxTerms>(taxProfile, versionIndex);
-    if ((await runSave(saveTaxProfile(changedProfile))).isSaved)
+    if ((await runSave(saveTaxProfile(changedProfile))).isSaved) {
       await replaceInitialValues(formik, form.createValues(changedProfile));
+    }
   }
 
   return (
     <Screen
       header={<ScreenHeader isEditor title="Tax profile" />}
-      footer={<Button label="Save" isDisabled={formik.isSubmitting} onPress={formik.submitForm} />}
+      footer={<SubmitButton label="Save" formik={formik} />}
     >
-      <FutureVersionNotice versions={versions} today={today} />
+      <FutureVersionNotice<TaxTerms>
+        record={taxProfile}
+        today={today}
+        summarizeTerms={summarizeTaxTerms}
+      />
       <FormikProvider value={formik}>
         <TaxBasicsFields today={today} />
         <SectionLabel>Adjustments</SectionLabel>

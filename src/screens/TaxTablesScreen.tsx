@@ -18,11 +18,11 @@ import { useAppSelector } from '../hooks/useAppStore';
 import { formatFractionAsPercent, formatWholeDollars } from '../lib/numberFormat';
 import { describeSubstitutedYear } from '../lib/taxTableFormat';
 import type { ScreenProps } from '../navigation/types';
-import { selectTaxProfile, selectToday } from '../store/selectors/records';
+import { selectCurrentTaxTerms, selectToday } from '../store/selectors/records';
 
 export function TaxTablesScreen({ navigation }: ScreenProps<'TaxTables'>): ReactElement {
   const today = useAppSelector(selectToday);
-  const { stateCode, filingStatus } = useAppSelector(selectTaxProfile);
+  const { stateCode, filingStatus } = useAppSelector(selectCurrentTaxTerms);
   const { year, federal, fica, states } = getTaxTable(getYear(today));
   const substitutionText = describeSubstitutedYear(getYear(today), year);
   return (
@@ -57,7 +57,7 @@ export function TaxTablesScreen({ navigation }: ScreenProps<'TaxTables'>): React
       ) : (
         <NoStateNotice onPress={() => navigation.navigate('TaxProfile')} />
       )}
-      <SectionLabel>Credit</SectionLabel>
+      <SectionLabel>Credits</SectionLabel>
       <Card>
         <AppText variant="secondary" selectable>
           {TAX_TABLE_CREDIT}

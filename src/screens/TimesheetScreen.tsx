@@ -14,11 +14,10 @@ import { listWorkedPaychecks } from '../engine/reports/periodEstimates';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useFileSave } from '../hooks/useFileSave';
 import { useJobFilter } from '../hooks/useJobFilter';
-import { listPaycheckRows, listShiftRows } from '../lib/csvExport';
 import { formatCount } from '../lib/numberFormat';
 import { selectFilteredCalculators } from '../store/selectors/calculators';
 import { selectToday } from '../store/selectors/records';
-import { saveCsvFile } from '../store/thunks/csvFiles';
+import { savePaychecksFile, saveTimesheetFile } from '../store/thunks/csvFiles';
 
 export function TimesheetScreen(): ReactElement {
   const today = useAppSelector(selectToday);
@@ -29,20 +28,6 @@ export function TimesheetScreen(): ReactElement {
   const range = getYearRange(year);
   const shiftCount = sumBy(calculators, (calculator) => calculator.getShifts(range).length);
   const paycheckCount = listWorkedPaychecks(calculators, range).length;
-
-  function saveShiftsFile(): Promise<void> {
-    return runFileSave(
-      saveCsvFile(`timesheet-${year}`, listShiftRows(calculators, range)),
-      'Timesheet saved'
-    );
-  }
-
-  function savePaychecksFile(): Promise<void> {
-    return runFileSave(
-      saveCsvFile(`paychecks-${year}`, listPaycheckRows(calculators, range)),
-      'Paychecks saved'
-    );
-  }
 
   return (
     <Screen header={<ScreenHeader title="Save a timesheet" />}>
@@ -56,29 +41,33 @@ export function TimesheetScreen(): ReactElement {
         <EmptyState
           picture="file-delimited-outline"
           title={`No shifts in ${year}`}
-          message="Pick another year, or log a shift first."
+          message="Use the arrows above to pick a year that has shifts."
         />
       ) : (
         <>
           <Card>
             <InfoRow
               icon="clock-outline"
-              title={formatCount(shiftCount, 'shift')}
+              title={`${formatCount(shiftCount, 'shift')} dated in ${year}`}
               description="A spreadsheet file (CSV) with each shift’s times, break, hours, rate and note."
             />
-            <Button label="Save shifts" isDisabled={shiftCount === 0} onPress={saveShiftsFile} />
+            <Button
+              label="Save shifts"
+              isDisabled={shiftCount === 0}
+              onPress={() => runFileSave(saveTimesheetFile(calculators, range), 'Timesheet saved')}
+            />
           </Card>
           <Card>
             <InfoRow
               icon="receipt-text-outline"
-              title={formatCount(paycheckCount, 'paycheck')}
+              title={`${formatCount(paycheckCount, 'payday')} in ${year}`}
               description="A spreadsheet file (CSV) with each paycheck’s estimated gross, taxes and take-home."
             />
             <Button
               variant="secondary"
               label="Save paychecks"
               isDisabled={paycheckCount === 0}
-              onPress={savePaychecksFile}
+              onPress={() => runFileSave(savePaychecksFile(calculators, year), 'Paychecks saved')}
             />
           </Card>
           <Notice>For one pay period, open it from History and tap “Save a timesheet”.</Notice>

@@ -7,6 +7,7 @@ import { TakeHomeCard } from '../components/period/TakeHomeCard';
 import { ListCard } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
 import { layoutStyles } from '../components/ui/layoutStyles';
+import { PaycheckIllustration } from '../components/ui/PaycheckIllustration';
 import { RangeStepper } from '../components/ui/RangeStepper';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
@@ -14,7 +15,7 @@ import { SectionLabel } from '../components/ui/SectionLabel';
 import { StatCard } from '../components/ui/StatCard';
 import { FederalDeductionsCard } from '../components/year/FederalDeductionsCard';
 import { getYear } from '../engine/dates';
-import { getFederalDeductionLimits } from '../engine/reports/yearSummary';
+import { getFederalDeductionLimits } from '../engine/tax/federalDeductions';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useJobFilter } from '../hooks/useJobFilter';
 import { formatHours, formatHoursAndGross, formatMoney } from '../lib/numberFormat';
@@ -44,7 +45,7 @@ export function YearSummaryScreen({ route }: ScreenProps<'YearSummary'>): ReactE
       {filterChips}
       {total.paycheckCount === 0 ? (
         <EmptyState
-          picture="chart-bar"
+          picture={<PaycheckIllustration icon="chart-bar" />}
           title={`No paychecks in ${year}`}
           message="Totals appear once a worked shift has its payday in this year."
         />

@@ -25,8 +25,9 @@ async function copyCorruptText(
 ): Promise<void> {
   const [firstCopyKey, latestCopyKey] = getCorruptCopyKeys(key);
   const firstCopy = await storage.get(firstCopyKey);
-  if (firstCopy !== text)
+  if (firstCopy !== text) {
     await storage.set(firstCopy === null ? firstCopyKey : latestCopyKey, text);
+  }
 }
 
 /** Rejects when a key is unreadable, has a newer version, or is corrupt and cannot be copied. */

@@ -96,6 +96,7 @@ const PAY_STUB_GUARDS: FieldGuards<PayStub> = {
   id: isNonEmptyString,
   jobId: isNonEmptyString,
   payday: isIsoDate,
+  periodDate: isIsoDate,
   net: isAmount,
   gross: allowNull(isAmount),
   paidMinutes: allowNull(isNonNegativeInteger),

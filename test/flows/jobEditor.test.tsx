@@ -43,9 +43,15 @@ test.each([
   expectText(expectedMessage);
 });
 
-test('a plain job is stored with normalized input and without default fields', async () => {
+test('typed text is normalized', async () => {
   const services = await openNewJob();
   await fillFields({ 'Job name': ' Bakery ', 'Hourly rate': '$18,50' });
+  await pressControls('Save');
+  expect(readStoredData(services, 'jobs')).toMatchObject([{ name: 'Bakery', hourlyRate: '18.5' }]);
+});
+
+test('a plain job is stored without its default fields', async () => {
+  const services = await openNewJob();
   await pressControls('Save');
   expect(readStoredData(services, 'jobs')).toEqual([
     {
@@ -55,7 +61,7 @@ test('a plain job is stored with normalized input and without default fields', a
       archived: false,
       createdAt: 1799863200000,
       updatedAt: 1799863200000,
-      hourlyRate: '18.5',
+      hourlyRate: '20',
       payFrequency: 'weekly',
       anchorDate: '2027-01-10',
       paydayOffsetDays: 6,
@@ -111,6 +117,14 @@ test('a failed save shows the toast and keeps the form filled', async () => {
   expect(screen.getByLabelText('Job name')).toHaveDisplayValue('Bakery');
 });
 
+test('a successful retry removes the failure toast', async () => {
+  const setSpy = rejectCalls((await openNewJob()).storage, 'set');
+  await pressControls('Save');
+  setSpy.mockRestore();
+  await pressControls('Save');
+  expectNoText("Couldn't save — try again");
+});
+
 describe('leaving with changes', () => {
   test('"Keep editing" keeps the form', async () => {
     await openNewJob();
@@ -153,7 +167,13 @@ describe('an archived job', () => {
   });
 
   test('keeps shifts that can be edited from History', async () => {
-    await pressControls('History', /^Example job, Dec/, /^Mon, Dec 14/, '15 minutes', 'Save shift');
+    await pressControls(
+      'History',
+      /^Example job, Dec/,
+      /^Mon, Dec 14/,
+      '15 minute break',
+      'Save shift'
+    );
     expect(readStoredData(services, 'shifts')).toMatchObject([
       { jobId: 'job-1', breakMinutes: 15 },
     ]);

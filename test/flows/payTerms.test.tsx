@@ -65,7 +65,7 @@ test('a server whose cash tips leave a zero paycheck', async () => {
   // Federal tax due: (1,280 + 12% × (663.90 × 52 − 16,600 − 12,800)) ÷ 52 = 36.44.
   expectLabels(
     'Gross pay, $663.90',
-    'Federal tax, $23.33 not covered, −$13.11',
+    'Federal tax, $23.33 still owed, −$13.11',
     'Net pay (estimate), $0.00'
   );
 });
@@ -148,7 +148,7 @@ describe('on $1,000 a week', () => {
     await pressControls(/^Next paycheck/, /^Federal tax/);
     expectLabels(
       'Standard deduction, −$16,600.00',
-      'Tax for the year, $1,280.00 + 12% over $12,800, $3,992.00',
+      'Yearly tax, $1,280.00 + 12% over $12,800, $3,992.00',
       'Withheld (estimate), $76.77'
     );
   });

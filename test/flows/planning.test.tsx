@@ -31,7 +31,7 @@ test('the review confirms or deletes one shift at a time', async () => {
 
 test('a shift that is corrected from the review becomes worked', async () => {
   const services = await renderApp({ shifts: PAST_PLANNED_WEEK.slice(0, 1) });
-  await pressControls('Review', /^Mon, Jan 4/, '30 minutes', 'Save shift');
+  await pressControls('Review', /^Mon, Jan 4/, '30 minute break', 'Save shift');
   expect(readStoredData(services, 'shifts')).toMatchObject([
     { breakMinutes: 30, status: 'worked' },
   ]);

@@ -33,7 +33,7 @@ describe('a new shift', () => {
 
   test('has no break when it is the first', async () => {
     await openNewShift();
-    expect(getControl('None')).toBeChecked();
+    expect(getControl('No break')).toBeChecked();
   });
 
   test('takes only the times and break from the last shift', async () => {
@@ -152,7 +152,7 @@ describe('the night when clocks go back', () => {
     services = await openNewShift();
     await pickValue(/^Date,/, '2026-10-31');
     await pickTimes('23:00', '07:30');
-    await pressControls('30 minutes');
+    await pressControls('30 minute break');
   });
 
   test('is explained in the editor', () => {

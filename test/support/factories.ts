@@ -54,6 +54,7 @@ export function createPayStub(overrides = {}) {
     id: 'stub-1',
     jobId: 'job-1',
     payday: '2027-01-08',
+    periodDate: '2026-12-30',
     net: '100',
     gross: null,
     paidMinutes: null,

@@ -1,10 +1,10 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 
+import { SubmitButton } from './SubmitButton';
 import type { FormDefinition } from '../../forms/formDefinition';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useModelForm } from '../../hooks/useModelForm';
-import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
 export interface FormSheetOptions<Model, Values> {
@@ -34,13 +34,7 @@ export function FormSheet<Model, Values extends FormikValues>({
   });
   const confirmLeaving = useDiscardConfirmation(formik.dirty);
 
-  const footer = (
-    <Button
-      label={saveModel ? 'Save' : 'Done'}
-      isDisabled={formik.isSubmitting}
-      onPress={formik.submitForm}
-    />
-  );
+  const footer = <SubmitButton label={saveModel ? 'Save' : 'Done'} formik={formik} />;
   return (
     <Sheet title={title} footer={footer} onDismiss={() => confirmLeaving(() => onClose(null))}>
       <FormikProvider value={formik}>{fields}</FormikProvider>

@@ -12,6 +12,9 @@ import { Touchable } from '../ui/Touchable';
 const MAX_BAR_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 4;
 
+/** With thinner segments on average, gaps would take up most of the bar. */
+const MIN_SEPARATED_SEGMENT_HEIGHT = 20;
+
 interface ChartBarProps {
   monthlyNet: MonthlyNet;
   /** The total that is drawn at full height; greater than 0. */
@@ -29,6 +32,7 @@ export function ChartBar({
   const styles = useStyles();
   const { scheme } = useTheme();
   const height = Math.max(MIN_BAR_HEIGHT, (total.toNumber() / maxTotal) * MAX_BAR_HEIGHT);
+  const gap = height / jobs.length >= MIN_SEPARATED_SEGMENT_HEIGHT ? 2 : 0;
   const jobTexts =
     jobs.length > 1 ? jobs.map(({ job, net }) => `${job.name} ${formatMoney(net)}`) : [];
   return (
@@ -45,7 +49,7 @@ export function ChartBar({
         <View
           style={[
             styles.bar,
-            { height },
+            { height, gap },
             jobs.length === 0 ? styles.emptyBar : !isSelected && styles.dimmedBar,
           ]}
         >
@@ -78,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     width: '70%',
     flexDirection: 'column-reverse',
-    gap: 2,
+
     overflow: 'hidden',
     borderRadius: 3,
     borderTopLeftRadius: 8,

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { IsoDate } from '../../engine/dates';
-import type { PayPeriod } from '../../engine/paycheck';
+import type { PayPeriod } from '../../engine/payPeriod';
 import type { PayStub } from '../../engine/records';
 import type { PeriodReference } from '../../engine/reports/periodEstimates';
 import { describeHistoryPeriod } from '../../lib/historyRows';

@@ -2,18 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChartBar } from './ChartBar';
-import { getJobColorPair } from '../../constants/dataColors';
+import { ChartLegend } from './ChartLegend';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { getYear, type IsoDate } from '../../engine/dates';
 import type { MonthlyNet } from '../../engine/reports/monthTotals';
-import { useTheme } from '../../hooks/useTheme';
 import { formatDate } from '../../lib/dateFormat';
 import { formatMoney } from '../../lib/numberFormat';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Dot } from '../ui/Dot';
-import { Emphasis } from '../ui/Emphasis';
 import { IconButton } from '../ui/IconButton';
+import { InfoRow } from '../ui/InfoRow';
 import { layoutStyles } from '../ui/layoutStyles';
 
 interface TakeHomeChartProps {
@@ -31,11 +29,20 @@ export function TakeHomeChart({
   hasEarlier,
   hasLater,
   onStep,
-}: TakeHomeChartProps): ReactElement | null {
-  const { scheme } = useTheme();
+}: TakeHomeChartProps): ReactElement {
   const [selectedStart, setSelectedStart] = useState<IsoDate | null>(null);
   const hasOtherPages = hasEarlier || hasLater;
-  if (!hasOtherPages && months.every(({ total }) => total.isZero())) return null;
+  if (!hasOtherPages && months.every(({ total }) => total.isZero())) {
+    return (
+      <Card>
+        <InfoRow
+          icon="chart-bar"
+          title="No take-home to chart yet"
+          description="Each month gets a bar once a worked shift has its payday in it."
+        />
+      </Card>
+    );
+  }
 
   const selected =
     months.find(({ month }) => month.start === selectedStart) ??
@@ -80,18 +87,7 @@ export function TakeHomeChart({
           />
         ))}
       </View>
-      {months.some(({ jobs }) => jobs.length > 1) && (
-        <View style={styles.legend}>
-          {selected.jobs.map(({ job, net }) => (
-            <View key={job.id} style={styles.legendItem}>
-              <Dot color={getJobColorPair(job.color, scheme).solid} />
-              <AppText variant="caption" style={layoutStyles.shrink}>
-                {job.name} <Emphasis>{formatMoney(net)}</Emphasis>
-              </AppText>
-            </View>
-          ))}
-        </View>
-      )}
+      {months.some(({ jobs }) => jobs.length > 1) && <ChartLegend jobs={selected.jobs} />}
     </Card>
   );
 }
@@ -106,6 +102,4 @@ const styles = StyleSheet.create({
     marginRight: -10,
   },
   bars: { flexDirection: 'row', marginHorizontal: -8 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', minHeight: 16, columnGap: 12, rowGap: 4 },
-  legendItem: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 5 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_PADDING, GAP, MIN_TOUCH_SIZE } from '../../constants/theme';
-import type { PayPeriod } from '../../engine/paycheck';
+import type { PayPeriod } from '../../engine/payPeriod';
 import type { PeriodEstimate } from '../../engine/reports/periodEstimates';
 import { useJobColors } from '../../hooks/useTheme';
 import { formatPeriodWithPayday } from '../../lib/dateFormat';

@@ -24,7 +24,7 @@ export function JobColorPicker({ value, onChange }: JobColorPickerProps): ReactE
           <Touchable
             key={color.name}
             role="radio"
-            aria-label={color.name}
+            aria-label={`Color, ${color.name}`}
             aria-checked={isSelected}
             onPress={() => onChange(color.light.solid)}
             style={[styles.target, isNarrow && styles.quarterWidth]}
@@ -40,7 +40,7 @@ export function JobColorPicker({ value, onChange }: JobColorPickerProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -6 },
   target: {
     flexGrow: 1,
     width: MIN_TOUCH_SIZE,

@@ -69,7 +69,7 @@ export function JobFields({ today, weekStart }: JobFieldsProps): ReactElement {
   return (
     <>
       <Card>
-        <Columns weights={[6, 1]}>
+        <Columns minColumnWidth={128} weights={[12, 1]}>
           <FormTextField
             name="name"
             label="Job name"

@@ -34,11 +34,13 @@ export function JobSummary({
       <JobAvatar job={job} />
       <View style={[layoutStyles.fill, layoutStyles.splitRow]}>
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <AppText weight="bold">{title}</AppText>
+          <AppText weight="bold" numberOfLines={2}>
+            {title}
+          </AppText>
           <AppText variant="caption">{subtitle}</AppText>
         </View>
         {amount && (
-          <View style={styles.amounts}>
+          <View style={[layoutStyles.trailing, styles.amounts]}>
             <AppText weight="bold" isTabular>
               {amount}
             </AppText>
@@ -56,5 +58,5 @@ export function JobSummary({
 
 const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1 },
-  amounts: { flexShrink: 1, alignItems: 'flex-end' },
+  amounts: { alignItems: 'flex-end' },
 });

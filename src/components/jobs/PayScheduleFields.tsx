@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { PAY_FREQUENCY_LABELS, WEEKDAY_NAMES } from '../../constants/labels';
 import { getWeekday, type IsoDate } from '../../engine/dates';
 import { getPeriodDates, MAX_PAYDAY_OFFSET_DAYS, usesAnchorDate } from '../../engine/paySchedule';
-import type { JobFormValues } from '../../forms/jobForm';
+import { changeAnchorDate, type JobFormValues } from '../../forms/jobForm';
 import { usePickers } from '../../hooks/usePickers';
 import { formatDate, formatDateRange } from '../../lib/dateFormat';
 import { Card } from '../ui/Card';
@@ -30,15 +30,13 @@ export function PayScheduleFields({
   const { values, setFieldValue, setValues } = useFormikContext<JobFormValues>();
   const { pickDate } = usePickers();
   const period = getPeriodDates({ ...values, previousVersions: [] }, today);
+  const anchorDiffersFromWeek =
+    usesAnchorDate(values.payFrequency) && getWeekday(values.anchorDate) !== weekStart;
+  const showsWorkweek = values.workweekStart !== null || anchorDiffersFromWeek;
 
   async function pickAnchorDate(): Promise<void> {
     const anchorDate = await pickDate('First day of a pay period', values.anchorDate);
-    if (!anchorDate) return;
-    const weekday = getWeekday(anchorDate);
-    const matchingWorkweekStart = weekday === weekStart ? null : weekday;
-    const keepsWeekday = weekday === getWeekday(values.anchorDate);
-    const workweekStart = keepsWeekday ? values.workweekStart : matchingWorkweekStart;
-    await setValues({ ...values, anchorDate, workweekStart });
+    if (anchorDate) await setValues(changeAnchorDate(values, anchorDate, weekStart));
   }
 
   return (
@@ -69,10 +67,10 @@ export function PayScheduleFields({
         {formatDateRange(period)} is paid on{' '}
         <Emphasis>{formatDate(period.payday, 'longWeekdayMonthDay')}</Emphasis>.
       </Notice>
-      {values.workweekStart !== null && (
+      {showsWorkweek && (
         <Notice icon="calendar-week" action={{ label: 'Change', onPress: onEditWorkweek }}>
           For overtime, this job’s workweek starts on{' '}
-          <Emphasis>{WEEKDAY_NAMES[values.workweekStart]}</Emphasis>.
+          <Emphasis>{WEEKDAY_NAMES[values.workweekStart ?? weekStart]}</Emphasis>.
         </Notice>
       )}
     </Card>

@@ -21,7 +21,7 @@ interface DependentCounts {
 }
 
 export function W4Fields({ taxTable }: { taxTable: TaxTable }): ReactElement {
-  const { setFieldValue } = useFormikContext<W4Values>();
+  const { values, isValid, setFieldValue } = useFormikContext<W4Values>();
   const [counts, setCounts] = useState<DependentCounts | null>(null);
   const { childCredit, otherDependentCredit } = taxTable.federal;
 
@@ -34,6 +34,16 @@ export function W4Fields({ taxTable }: { taxTable: TaxTable }): ReactElement {
     );
     void setFieldValue('w4DependentCredit', formatInput(credit.toFixed(), 'dollars'));
   }
+
+  const exemptCheckbox = (
+    <FormCheckbox
+      name="w4Exempt"
+      label="I claimed exempt"
+      description="No federal income tax is withheld."
+    />
+  );
+  // Invalid fields stay visible, or their errors would block the sheet without a message.
+  if (values.w4Exempt && isValid) return exemptCheckbox;
 
   return (
     <>
@@ -95,11 +105,7 @@ export function W4Fields({ taxTable }: { taxTable: TaxTable }): ReactElement {
         placeholder="Same as tax profile"
         hint="For each paycheck"
       />
-      <FormCheckbox
-        name="w4Exempt"
-        label="I claimed exempt"
-        description="No federal income tax is withheld."
-      />
+      {exemptCheckbox}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function PayBreakdown({ rows }: { rows: readonly PayStubRow[] }): ReactEl
   function showExplanation(title: string, explanation: Explanation): void {
     void openDialog((closeDialog) => (
       <Sheet title={title} onDismiss={() => closeDialog(null)}>
-        <AppText color="textSecondary">{explanation.summary}</AppText>
+        <AppText variant="secondary">{explanation.summary}</AppText>
         {explanation.rows.length > 0 && <PayBreakdown rows={explanation.rows} />}
       </Sheet>
     ));

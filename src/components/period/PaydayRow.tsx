@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { PayPeriod } from '../../engine/paycheck';
+import type { PayPeriod } from '../../engine/payPeriod';
 import type { PeriodEstimate } from '../../engine/reports/periodEstimates';
 import { formatMoney } from '../../lib/numberFormat';
 import { JobRow } from '../jobs/JobRow';

@@ -10,6 +10,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { formatMoney } from '../../lib/numberFormat';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Emphasis } from '../ui/Emphasis';
 import { ProportionBar } from '../ui/ProportionBar';
 
 interface TakeHomeCardProps {
@@ -27,14 +28,16 @@ export function TakeHomeCard({
 }: TakeHomeCardProps): ReactElement {
   const { colors } = useTheme();
   const retainedPay = calculateRetainedPay(net, earnings);
-  const lead = earnings.cashTips.isZero()
-    ? 'You keep'
-    : `With ${formatMoney(earnings.cashTips)} in cash tips, you keep`;
   return (
     <Card style={styles.card}>
       <View accessible>
         <AppText variant="secondary">{label}</AppText>
         <AppText variant="amount">{formatMoney(net)}</AppText>
+        {!earnings.cashTips.isZero() && (
+          <AppText color="textSecondary">
+            plus <Emphasis>{formatMoney(earnings.cashTips)}</Emphasis> in cash tips
+          </AppText>
+        )}
       </View>
       <ProportionBar
         segments={[
@@ -48,7 +51,7 @@ export function TakeHomeCard({
       />
       <AppText variant="caption">
         {retainedPay
-          ? `${lead} ${retainedPay.percentOfGross}% · ${formatMoney(retainedPay.perHour)} an hour after deductions`
+          ? `You keep ${retainedPay.percentOfGross}% · ${formatMoney(retainedPay.perHour)} an hour after deductions`
           : 'No hours counted yet'}
       </AppText>
     </Card>

@@ -29,7 +29,7 @@ export function BreakField(): ReactElement {
               role="radio"
               isStretched
               label={minutes === '0' ? 'None' : minutes}
-              accessibleLabel={minutes === '0' ? 'None' : `${minutes} minutes`}
+              accessibleLabel={minutes === '0' ? 'No break' : `${minutes} minute break`}
               isSelected={!isCustom && minutes === value}
               onPress={() => selectPreset(minutes)}
             />

@@ -11,6 +11,7 @@ import { describeShift, formatCompactShiftTitle, formatShiftTitle } from '../../
 import { joinDetails } from '../../lib/text';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Touchable } from '../ui/Touchable';
 
@@ -36,7 +37,7 @@ export function ShiftRow({ shift, context, onPress }: ShiftRowProps): ReactEleme
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(shift)}
-      style={layoutStyles.listRow}
+      style={[layoutStyles.listRow, styles.row]}
     >
       <View style={styles.date}>
         <AppText variant="title" weight="extrabold" isScaleLimited>
@@ -55,9 +56,12 @@ export function ShiftRow({ shift, context, onPress }: ShiftRowProps): ReactEleme
         </View>
         {details !== '' && <AppText variant="caption">{details}</AppText>}
         {shift.note !== '' && (
-          <AppText variant="caption" color="text" numberOfLines={2}>
-            {shift.note}
-          </AppText>
+          <View style={styles.note}>
+            <Icon name="note-text-outline" size={14} />
+            <AppText variant="caption" numberOfLines={1} style={layoutStyles.fill}>
+              {shift.note}
+            </AppText>
+          </View>
         )}
       </View>
     </Touchable>
@@ -65,5 +69,7 @@ export function ShiftRow({ shift, context, onPress }: ShiftRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 3 },
   date: { minWidth: 34, alignItems: 'center' },
 });

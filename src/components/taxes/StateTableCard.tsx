@@ -16,7 +16,7 @@ import { layoutStyles } from '../ui/layoutStyles';
 const STATUS_LABELS: Record<StateTable['status'], string> = {
   published: 'Published',
   carriedForward: 'Last year’s tables',
-  derived: 'Partly last year’s',
+  derived: 'From tax rates',
 };
 
 interface StateTableCardProps {

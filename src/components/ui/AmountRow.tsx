@@ -65,12 +65,13 @@ export function AmountRow({
       </AppText>
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible role="group" {...rowProps}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable
       accessibilityHint="Shows how this amount is worked out"

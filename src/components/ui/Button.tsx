@@ -23,11 +23,13 @@ export function Button({
   isDisabled,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const contentColor = variant === 'secondary' ? 'primary' : 'onPrimary';
+  const enabledColor = variant === 'secondary' ? 'primary' : 'onPrimary';
+  const contentColor = isDisabled ? 'textSecondary' : enabledColor;
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      disabledStyle={styles.disabled}
       onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
@@ -52,5 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.primaryBorder },
+  disabled: { backgroundColor: colors.border, borderColor: colors.border },
   destructive: { backgroundColor: colors.error },
 }));

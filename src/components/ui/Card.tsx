@@ -16,11 +16,11 @@ export function Card({ children, style }: CardProps): ReactElement {
 }
 
 /** A card of full-width rows with a divider between them. */
-export function ListCard({ children, style }: CardProps): ReactElement {
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={[styles.card, styles.clipped, style]}>
+    <View style={[styles.card, styles.clipped]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider isInset />}

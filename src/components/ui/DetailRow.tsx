@@ -15,7 +15,7 @@ export function DetailRow({
   return (
     <View style={layoutStyles.splitRow}>
       <AppText variant="secondary">{label}</AppText>
-      <AppText variant="secondary" style={layoutStyles.shrink}>
+      <AppText variant="secondary" align="right" style={layoutStyles.trailing}>
         {children}
       </AppText>
     </View>

@@ -61,6 +61,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
         Keyboard.dismiss();
         setToast({ key: nextKeyRef.current++, options });
       },
+      dismissErrorToast: () =>
+        setToast((current) => (current?.options.type === 'error' ? null : current)),
       closeAllOverlays: () => {
         closeCallbacksRef.current.forEach((closeDialog) => closeDialog(null));
         setToast(null);

@@ -25,8 +25,9 @@ export function FormScrollView({ children, contentStyle }: FormScrollViewProps):
       const viewport = viewportRef.current;
       const minOffset = top + height + PAGE_MARGIN - viewport.height;
       const offset = Math.min(Math.max(viewport.offset, minOffset), top);
-      if (offset !== viewport.offset)
+      if (offset !== viewport.offset) {
         scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+      }
     });
   }, []);
 

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { TextButton, type Action } from './TextButton';
-import { PAGE_MARGIN, RADII } from '../../constants/theme';
+import { GAP, PAGE_MARGIN, RADII } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMountAnimation } from '../../hooks/useMountAnimation';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -20,8 +20,8 @@ const TOAST_ICONS = {
 const ENTER_DURATION_MS = 160;
 const TIMEOUTS_MS = { plain: 4_000, withActions: 8_000, screenReader: 30_000 };
 
-/** Clears the tab bar and the footer of an editor. */
-const BOTTOM_OFFSET = 108;
+/** Clears the tab bar with its raised button. */
+const BOTTOM_OFFSET = 96;
 
 export interface ToastOptions {
   message: string;
@@ -41,7 +41,13 @@ export function Toast({
   onDismiss,
 }: ToastProps): ReactElement {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const insets = useSafeAreaInsets();
+  const isError = type === 'error';
+  // After a failure the form is still open, and the bottom position would cover it.
+  const position = isError
+    ? { top: insets.top + 4 }
+    : { bottom: Math.max(insets.bottom, GAP) + BOTTOM_OFFSET };
+  const contentColor = isError ? 'onPrimary' : 'onInverseSurface';
   const opacity = useMountAnimation(ENTER_DURATION_MS);
   const hasActions = actions.length > 0;
   useAnnouncement(message);
@@ -64,14 +70,20 @@ export function Toast({
   return (
     <Animated.View
       role="status"
-      style={[styles.toast, !hasActions && styles.passive, { bottom, opacity }]}
+      style={[
+        styles.toast,
+        isError && styles.error,
+        !hasActions && styles.nonInteractive,
+        position,
+        { opacity },
+      ]}
     >
       <View style={[layoutStyles.row, styles.message]}>
-        <Icon name={TOAST_ICONS[type]} size={20} color="onInverseSurface" />
+        <Icon name={TOAST_ICONS[type]} size={20} color={contentColor} />
         <AppText
           variant="secondary"
           weight="semibold"
-          color="onInverseSurface"
+          color={contentColor}
           style={layoutStyles.fill}
         >
           {message}
@@ -81,7 +93,7 @@ export function Toast({
         <TextButton
           key={action.label}
           label={action.label}
-          color="inversePrimary"
+          color={isError ? contentColor : 'inversePrimary'}
           onPress={() => runAction(action)}
         />
       ))}
@@ -105,6 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 18px ${colors.floatingShadow}`,
   },
-  passive: { pointerEvents: 'none' },
+  error: { backgroundColor: colors.error },
+  nonInteractive: { pointerEvents: 'none' },
   message: { flexGrow: 1, flexBasis: 120, paddingVertical: 12 },
 }));

@@ -16,6 +16,8 @@ export const layoutStyles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: GAP,
   },
+  /** Stays at the end of a `splitRow` when it wraps. */
+  trailing: { flexShrink: 1, marginLeft: 'auto' },
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   listRow: {
     flexDirection: 'row',

@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import type { IsoDate } from '../../engine/dates';
 import { usePickers } from '../../hooks/usePickers';
 import { formatDate } from '../../lib/dateFormat';
+import type { DateSuggestion } from '../../lib/effectiveDateText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import type { DialogContent } from '../ui/Dialog';
+import type { IconName } from '../ui/Icon';
 import { RadioGroup } from '../ui/RadioGroup';
 
 type Choice = 'suggestedDate' | 'pickedDate' | 'always';
@@ -14,28 +15,32 @@ export interface EffectiveDateResult {
   effectiveDate: IsoDate | null;
 }
 
-interface EffectiveDateDialogProps extends DialogContent {
-  suggestedDate: IsoDate;
-  suggestedLabel: string;
+interface EffectiveDateDialogProps {
+  icon?: IconName;
+  title?: string;
+  suggestion: DateSuggestion;
   isLikelyCorrection: boolean;
+  describeEffect: (effectiveDate: IsoDate | null) => string;
   onClose: (result: EffectiveDateResult | null) => void;
 }
 
 export function EffectiveDateDialog({
-  suggestedDate,
-  suggestedLabel,
+  icon = 'calendar-edit',
+  title = 'When does this change start?',
+  suggestion,
   isLikelyCorrection,
+  describeEffect,
   onClose,
-  ...content
 }: EffectiveDateDialogProps): ReactElement {
   const { pickDate } = usePickers();
   const [choice, setChoice] = useState<Choice>(isLikelyCorrection ? 'always' : 'suggestedDate');
   const [pickedDate, setPickedDate] = useState<IsoDate | null>(null);
-  const effectiveDate = { suggestedDate, pickedDate, always: null }[choice];
+  const chosenDate = choice === 'pickedDate' ? pickedDate : suggestion.date;
+  const effectiveDate = choice === 'always' ? null : chosenDate;
 
   async function changeChoice(newChoice: Choice): Promise<void> {
     if (newChoice === 'pickedDate') {
-      const date = await pickDate('The change starts on', pickedDate ?? suggestedDate);
+      const date = await pickDate('The change starts on', pickedDate ?? suggestion.date);
       if (!date) return;
       setPickedDate(date);
     }
@@ -44,8 +49,9 @@ export function EffectiveDateDialog({
 
   return (
     <ConfirmDialog
-      {...content}
-      message={choice === 'always' ? 'Past paychecks will be worked out again.' : content.message}
+      icon={icon}
+      title={title}
+      message={describeEffect(effectiveDate)}
       confirmLabel="Save"
       onClose={(isConfirmed) => onClose(isConfirmed ? { effectiveDate } : null)}
     >
@@ -54,7 +60,7 @@ export function EffectiveDateDialog({
         options={[
           {
             value: 'suggestedDate',
-            label: `${suggestedLabel} (${formatDate(suggestedDate, 'monthDay')})`,
+            label: `${suggestion.label} (${formatDate(suggestion.date, 'monthDay')})`,
           },
           {
             value: 'pickedDate',

@@ -1,27 +1,30 @@
 import type { ReactElement } from 'react';
 
 import type { IsoDate } from '../../engine/dates';
-import type { Version } from '../../engine/versions';
+import { getFutureStartDate, getTermsOnDate, type Versioned } from '../../engine/versions';
 import { formatDate } from '../../lib/dateFormat';
 import { Emphasis } from '../ui/Emphasis';
 import { Notice } from '../ui/Notice';
 
-interface FutureVersionNoticeProps {
-  versions: readonly Version<unknown>[];
+interface FutureVersionNoticeProps<Terms> {
+  record: Versioned<Terms>;
   today: IsoDate;
+  summarizeTerms: (terms: Terms) => string;
 }
 
 /** An editor shows the latest version, which need not be in force yet. */
-export function FutureVersionNotice({
-  versions,
+export function FutureVersionNotice<Terms extends object>({
+  record,
   today,
-}: FutureVersionNoticeProps): ReactElement | null {
-  const startDate = versions.at(-1)?.startDate;
-  if (!startDate || startDate <= today) return null;
+  summarizeTerms,
+}: FutureVersionNoticeProps<Terms>): ReactElement | null {
+  const startDate = getFutureStartDate(record, today);
+  if (!startDate) return null;
   return (
     <Notice icon="calendar-arrow-right">
-      These details start on <Emphasis>{formatDate(startDate, 'monthDay', today)}</Emphasis>. The
-      ones in use now are listed below.
+      You’re editing details that start on{' '}
+      <Emphasis>{formatDate(startDate, 'monthDay', today)}</Emphasis>. Right now:{' '}
+      {summarizeTerms(getTermsOnDate<Terms>(record, today))}.
     </Notice>
   );
 }

@@ -48,11 +48,14 @@ export function VersionList<Terms>({
   }
 
   async function confirmRemoval(index: number): Promise<void> {
+    const { startDate } = versions[index];
     const isConfirmed = await requestConfirmation({
       icon: 'history',
       tone: 'error',
-      title: 'Remove this version?',
-      message: `Paychecks in its dates will be worked out again with the version ${index === 0 ? 'after' : 'before'} it.`,
+      title: startDate
+        ? `Remove the ${formatDate(startDate, 'monthDay', today)} change?`
+        : 'Remove the earliest details?',
+      message: `Paychecks ${startDate ? 'from that date' : 'in those dates'} will be worked out again with: ${describeDifferences(index === 0 ? 1 : index - 1)}.`,
       confirmLabel: 'Remove',
     });
     if (isConfirmed) onRemove(index);

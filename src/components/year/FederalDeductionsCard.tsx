@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { FederalDeductionLimits, YearSummary } from '../../engine/reports/yearSummary';
+import type { YearSummary } from '../../engine/reports/yearSummary';
+import {
+  FEDERAL_DEDUCTION_YEARS,
+  type FederalDeductionLimits,
+} from '../../engine/tax/federalDeductions';
 import { formatMoney, formatWholeDollars } from '../../lib/numberFormat';
 import { AmountRow } from '../ui/AmountRow';
 import { AppText } from '../ui/AppText';
@@ -23,11 +27,12 @@ export function FederalDeductionsCard({
       <AmountRow label="Reported tips" amount={formatMoney(summary.reportedTips)} />
       <View style={layoutStyles.listRow}>
         <AppText variant="caption" style={layoutStyles.fill}>
-          For 2025 to 2028, you may be able to deduct up to {formatWholeDollars(limits.overtimeCap)}{' '}
-          of qualified overtime and {formatWholeDollars(limits.tipsCap)} of tips on your federal
-          return. Only the extra half of time and a half, past 40 hours a week, qualifies. Both
-          shrink above {formatWholeDollars(limits.phaseOutIncome)} of income, and neither changes
-          your paycheck. File with the amounts on your W-2.
+          For {FEDERAL_DEDUCTION_YEARS.first} to {FEDERAL_DEDUCTION_YEARS.last}, you may be able to
+          deduct up to {formatWholeDollars(limits.overtimeCap)} of qualified overtime and{' '}
+          {formatWholeDollars(limits.tipsCap)} of tips on your federal return. Only the extra half
+          of time and a half, past 40 hours a week, qualifies. Both shrink above{' '}
+          {formatWholeDollars(limits.phaseOutIncome)} of income, and neither changes your paycheck.
+          File with the amounts on your W-2.
         </AppText>
       </View>
     </ListCard>

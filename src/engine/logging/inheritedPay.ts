@@ -8,8 +8,9 @@ const LOOKBACK_DAYS = 28;
 const START_TOLERANCE_MINUTES = 90;
 
 function startsAtSimilarTime(left: Shift, right: Shift): boolean {
-  if (left.startMinute === null || right.startMinute === null)
+  if (left.startMinute === null || right.startMinute === null) {
     return left.startMinute === right.startMinute;
+  }
   return Math.abs(left.startMinute - right.startMinute) <= START_TOLERANCE_MINUTES;
 }
 
@@ -32,8 +33,9 @@ export function findUsualDifferential(shift: Shift, sortedShifts: readonly Shift
 /** Gives a clocked shift the hourly pay of its planned shift, or else the usual differential. */
 export function inheritHourlyPay(shift: Shift, sortedShifts: readonly Shift[]): Shift {
   const plannedShift = findFulfilledPlannedShift(shift, sortedShifts);
-  if (!plannedShift)
+  if (!plannedShift) {
     return { ...shift, differentialPerHour: findUsualDifferential(shift, sortedShifts) };
+  }
   const { paycheckTips, cashTips, ...hourlyPay } = getShiftPay(plannedShift);
   return { ...shift, ...hourlyPay, note: plannedShift.note };
 }

@@ -1,13 +1,12 @@
 import { Decimal } from 'decimal.js';
 
 import { sumBy } from '../collections';
-import { calculateEarnings } from '../earnings';
 import { sumAmounts } from '../money';
-import type { PayCalculator } from '../payCalculator';
-import { calculatePayPeriod, type PayPeriod } from '../paycheck';
+import { createPayCalculator, type PayCalculator } from '../payCalculator';
+import { calculatePayPeriod, type PayPeriod } from '../payPeriod';
 import { getPeriodDates, type PeriodDates } from '../paySchedule';
 import type { Shift } from '../records';
-import { compareShifts, isPlanned, isWorked } from '../shifts';
+import { compareShifts, isPlanned } from '../shifts';
 import { expandToWorkweeks, getWorkweekRange } from '../workweeks';
 
 export interface ShiftImpact {
@@ -29,25 +28,21 @@ function listAffectedPeriods({ job, weekStart }: PayCalculator, shift: Shift): P
  * counted only when `draft` is planned.
  */
 export function calculateShiftImpact(calculator: PayCalculator, draft: Shift): ShiftImpact {
-  const { job, taxProfile, weekStart } = calculator;
-  const includesPlanned = isPlanned(draft);
+  const { job, weekStart } = calculator;
 
   function calculateWithShifts(dates: PeriodDates, addedShifts: Shift[]): PayPeriod {
-    const workweekShifts = calculator
+    const sortedShifts = calculator
       .getShifts(expandToWorkweeks(job, dates, weekStart))
-      .filter((shift) => shift.id !== draft.id && (includesPlanned || isWorked(shift)))
+      .filter((shift) => shift.id !== draft.id)
       .concat(addedShifts)
       .sort(compareShifts);
-    const earnings = calculateEarnings({ job, range: dates, workweekShifts, weekStart });
-    const yearToDateWages = calculator.getYearToDateWages(dates);
-    return calculatePayPeriod({
-      job,
-      taxProfile,
-      dates,
-      earnings,
-      yearToDateWages,
+    const includesPlanned = isPlanned(draft);
+    const earnings = createPayCalculator({ ...calculator, sortedShifts }).getEarnings(dates, {
       includesPlanned,
     });
+    // The stored calculator supplies the year to date, which it has usually cached.
+    const yearToDateWages = calculator.getYearToDateWages(dates);
+    return calculatePayPeriod({ ...calculator, dates, earnings, yearToDateWages, includesPlanned });
   }
 
   const comparisons = listAffectedPeriods(calculator, draft).map((dates) => ({

@@ -27,8 +27,9 @@ function getLoggingDate(
   { startMinute, endMinute }: Shift,
   { today, hourOfDay }: LocalHour
 ): IsoDate {
-  if (startMinute === null || endMinute === null || !endsNextDay(startMinute, endMinute))
+  if (startMinute === null || endMinute === null || !endsNextDay(startMinute, endMinute)) {
     return today;
+  }
   return hourOfDay * MINUTES_PER_HOUR < (endMinute + startMinute) / 2 ? addDays(today, -1) : today;
 }
 

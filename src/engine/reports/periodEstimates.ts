@@ -4,7 +4,7 @@ import { compareStrings, sumBy } from '../collections';
 import { SUPPORTED_DATES, type DateRange, type IsoDate } from '../dates';
 import { sumAmounts } from '../money';
 import { WITH_PLANNED, WORKED_ONLY, type PayCalculator } from '../payCalculator';
-import type { PayPeriod } from '../paycheck';
+import type { PayPeriod } from '../payPeriod';
 import { getPeriodDates, type PeriodDates } from '../paySchedule';
 import type { Job } from '../records';
 import { isWorked } from '../shifts';

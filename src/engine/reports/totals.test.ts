@@ -1,12 +1,11 @@
 import * as fc from 'fast-check';
 
 import { payInputArbitrary } from '../../../test/support/arbitraries';
-import { createTaxProfile } from '../../../test/support/factories';
 import { convertToCents, createCalculator, sumNumbers } from '../../../test/support/payCalculation';
 import { getMonthRange } from '../dates';
 import { calculatePayPeriods } from '../payPeriods';
 import { calculateMonthlyNet } from './monthTotals';
-import { getFederalDeductionLimits, summarizeYear } from './yearSummary';
+import { summarizeYear } from './yearSummary';
 
 const jobInputsArbitrary = fc.array(payInputArbitrary, { minLength: 1, maxLength: 3 });
 
@@ -70,17 +69,4 @@ test('a chart bar is the sum of the paychecks of its month', () => {
       }
     )
   );
-});
-
-test('a joint filer has the higher overtime cap and phase-out', () => {
-  const taxProfile = createTaxProfile({ filingStatus: 'marriedFilingJointly' });
-  expect(getFederalDeductionLimits(taxProfile, 2027)).toEqual({
-    overtimeCap: '25000',
-    tipsCap: '25000',
-    phaseOutIncome: '300000',
-  });
-});
-
-test.each([2024, 2029])('%i has no federal deduction for overtime or tips', (year) => {
-  expect(getFederalDeductionLimits(createTaxProfile(), year)).toBeNull();
 });

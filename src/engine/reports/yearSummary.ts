@@ -3,12 +3,9 @@ import type { Decimal } from 'decimal.js';
 import { groupByKey, sumBy } from '../collections';
 import { getYearRange } from '../dates';
 import { DEDUCTION_DISPLAY_ORDER, type DeductionType } from '../deductions';
-import { sumAmounts, type DecimalString } from '../money';
+import { sumAmounts } from '../money';
 import type { PayCalculator } from '../payCalculator';
-import type { PayPeriod } from '../paycheck';
-import type { TaxProfile, TaxTerms } from '../records';
-import { getTaxTable } from '../tax/taxTables';
-import { getTermsOnDate } from '../versions';
+import type { PayPeriod } from '../payPeriod';
 import { listWorkedPaychecks } from './periodEstimates';
 
 interface DeductionTotal {
@@ -31,14 +28,6 @@ export interface YearSummary {
   qualifiedOvertime: Decimal;
   reportedTips: Decimal;
 }
-
-export interface FederalDeductionLimits {
-  overtimeCap: DecimalString;
-  tipsCap: DecimalString;
-  phaseOutIncome: DecimalString;
-}
-
-const FEDERAL_DEDUCTION_YEARS = { first: 2025, last: 2028 };
 
 function sumDeductions(paychecks: readonly PayPeriod[]): DeductionTotal[] {
   const lines = paychecks.flatMap(({ deductionLines, withholding }) =>
@@ -73,20 +62,5 @@ export function summarizeYear(calculators: readonly PayCalculator[], year: numbe
     net: sumAmounts(paychecks.map(({ net }) => net)),
     qualifiedOvertime: sumAmounts(allEarnings.map((earnings) => earnings.qualifiedOvertime)),
     reportedTips: sumAmounts(allEarnings.map((earnings) => earnings.paycheckTips)).plus(cashTips),
-  };
-}
-
-/** Returns null for a year without the federal deductions for overtime and tips. */
-export function getFederalDeductionLimits(
-  taxProfile: TaxProfile,
-  year: number
-): FederalDeductionLimits | null {
-  if (year < FEDERAL_DEDUCTION_YEARS.first || year > FEDERAL_DEDUCTION_YEARS.last) return null;
-  const { filingStatus } = getTermsOnDate<TaxTerms>(taxProfile, getYearRange(year).end);
-  const schedule = getTaxTable(year).federal.schedules[filingStatus];
-  return {
-    overtimeCap: schedule.overtimeDeductionCap,
-    tipsCap: schedule.tipsDeductionCap,
-    phaseOutIncome: filingStatus === 'marriedFilingJointly' ? '300000' : '150000',
   };
 }

@@ -21,8 +21,9 @@ export function getStateOptions(
 ): StateOptions {
   const { stateCode, filingStatus } = taxTerms;
   const edition = stateCode && getStateEdition(getTaxTable(getYear(date)).states[stateCode], date);
-  if (!edition)
+  if (!edition) {
     return { usesAllowances: false, defaultAllowances: 0, usesSpouseWorks: false, counties: [] };
+  }
   const schedule = getStateSchedule(edition, taxTerms);
   return {
     usesAllowances: dependsOnAllowances(schedule),

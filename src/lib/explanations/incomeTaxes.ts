@@ -1,11 +1,11 @@
 import type { Decimal } from 'decimal.js';
 
-import type { PayPeriod } from '../../engine/paycheck';
+import type { PayPeriod } from '../../engine/payPeriod';
 import type { StateFormulaResult } from '../../engine/tax/stateFormula';
 import { formatCount, formatFractionAsPercent } from '../numberFormat';
 import {
+  createAnnualTaxableRow,
   createRow,
-  createSubtotalRow,
   describeBracket,
   listAdditionRows,
   listSubtractionRows,
@@ -17,6 +17,10 @@ const PRE_TAX_LABEL = 'Pre-tax deductions';
 
 function createAnnualWagesRow(annualWages: Decimal, periodsPerYear: number): ExplanationRow {
   return createRow('A year at this pay', annualWages, `× ${periodsPerYear} paychecks`);
+}
+
+function describeDivision(annualTax: Decimal, periodsPerYear: number): string {
+  return annualTax.isZero() ? 'never below $0' : `÷ ${periodsPerYear}`;
 }
 
 export function explainFederalTax({ wages, jobTerms, withholding }: PayPeriod): Explanation {
@@ -38,14 +42,14 @@ export function explainFederalTax({ wages, jobTerms, withholding }: PayPeriod): 
       ...listAdditionRows('Other income on your W-4', jobTerms.w4OtherIncome),
       ...listSubtractionRows('Deductions on your W-4', jobTerms.w4Deductions),
       ...listSubtractionRows('Standard deduction', federal.standardDeduction),
-      createSubtotalRow('Taxed for the year', federal.annualTaxable),
-      createRow(
-        'Tax for the year',
-        federal.annualTaxBeforeCredit,
-        describeBracket(federal.bracket)
-      ),
+      createAnnualTaxableRow(federal.annualTaxable),
+      createRow('Yearly tax', federal.annualTaxBeforeCredit, describeBracket(federal.bracket)),
       ...listSubtractionRows('Credit for dependents', jobTerms.w4DependentCredit),
-      createRow('This paycheck’s share', federal.periodTax, `÷ ${periodsPerYear}`),
+      createRow(
+        'This paycheck’s share',
+        federal.periodTax,
+        describeDivision(federal.annualTax, periodsPerYear)
+      ),
       ...listAdditionRows('Extra withholding', federal.extraWithholding),
     ],
   };
@@ -78,11 +82,15 @@ function explainStateFormula(
         formatCount(formula.allowanceCount, 'allowance'),
         formula.allowanceExemption
       ),
-      createSubtotalRow('Taxed for the year', formula.annualTaxable),
-      createRow('Tax for the year', formula.bracketTax, describeBracket(formula.bracket)),
+      createAnnualTaxableRow(formula.annualTaxable),
+      createRow('Yearly tax', formula.bracketTax, describeBracket(formula.bracket)),
       ...listAdditionRows('State adjustment', formula.addedTax),
       ...listSubtractionRows('State credits', formula.credits),
-      createRow('This paycheck’s share', formula.amount, `÷ ${periodsPerYear}${roundingText}`),
+      createRow(
+        'This paycheck’s share',
+        formula.amount,
+        describeDivision(formula.annualTax, periodsPerYear) + roundingText
+      ),
     ],
   };
 }
@@ -128,7 +136,7 @@ export function explainLocalTax({ wages, withholding }: PayPeriod): Explanation 
   return {
     summary: 'Your county taxes the same yearly amount as your state, at its own rate.',
     rows: [
-      createRow('Taxed for the year', local.annualTaxable),
+      createAnnualTaxableRow(local.annualTaxable),
       { label: `Rate for ${local.county}`, amount: `× ${formatFractionAsPercent(local.rate)}` },
       { label: 'Paychecks a year', amount: `÷ ${periodsPerYear}` },
     ],

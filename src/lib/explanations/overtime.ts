@@ -2,8 +2,8 @@ import { EARNINGS_TYPE_LABELS } from '../../constants/labels';
 import type { EarningsLine, OvertimeRateDetail } from '../../engine/earningsLines';
 import type { OvertimeRule } from '../../engine/records';
 import { formatDate } from '../dateFormat';
-import { formatHours, formatRate } from '../numberFormat';
-import { createRow } from './rows';
+import { formatExactHours, formatRate } from '../numberFormat';
+import { createTotalRow } from './rows';
 import type { Explanation, ExplanationRow } from './types';
 
 const RULE_SUMMARIES: Record<OvertimeRule, string> = {
@@ -15,12 +15,17 @@ const RULE_SUMMARIES: Record<OvertimeRule, string> = {
     'Hours past 8 in a day or 40 in a workweek are overtime, and hours past 12 in a day are double time. A seventh day in a row in a workweek is overtime for 8 hours, then double time.',
 };
 
+function describeRule(otRule: OvertimeRule): string {
+  if (otRule === 'none') return RULE_SUMMARIES.none;
+  return `${RULE_SUMMARIES[otRule]} Holiday premium and paid leave hours don’t count.`;
+}
+
 export function explainOvertimeRule(otRule: OvertimeRule): Explanation {
-  return { summary: RULE_SUMMARIES[otRule], rows: [] };
+  return { summary: describeRule(otRule), rows: [] };
 }
 
 export function formatLineDetail({ minutes, rate }: EarningsLine): string {
-  return `${formatHours(minutes)} × ${formatRate(rate)}`;
+  return `${formatExactHours(minutes)} × ${formatRate(rate)}`;
 }
 
 export function explainOvertimeLine(
@@ -33,11 +38,11 @@ export function explainOvertimeLine(
     ? ''
     : ` The extra is based on ${formatRate(regularRate)}, your average rate that week. It counts differentials and bonuses, and for a tipped job at least the minimum wage.`;
   const rows: ExplanationRow[] = [
-    ...line.segments.map(({ date, minutes }) => ({
-      label: formatDate(date, 'weekdayMonthDay'),
-      amount: formatHours(minutes),
+    ...line.segments.map(({ shift, minutes }) => ({
+      label: formatDate(shift.date, 'weekdayMonthDay'),
+      amount: formatExactHours(minutes),
     })),
-    { label: `${label} hours`, amount: formatHours(line.minutes), emphasis: 'subtotal' },
+    { label: `${label} hours`, amount: formatExactHours(line.minutes), emphasis: 'subtotal' },
     { label: 'Your rate', amount: formatRate(shiftRate) },
     {
       label: 'Extra',
@@ -45,7 +50,7 @@ export function explainOvertimeLine(
       amount: `+${formatRate(line.rate.minus(shiftRate))}`,
     },
     { label: `${label} rate`, amount: formatRate(line.rate), emphasis: 'subtotal' },
-    { ...createRow(`${label} pay`, line.amount, formatLineDetail(line)), emphasis: 'total' },
+    createTotalRow(`${label} pay`, line.amount, formatLineDetail(line)),
   ];
-  return { summary: RULE_SUMMARIES[otRule] + averageText, rows };
+  return { summary: describeRule(otRule) + averageText, rows };
 }

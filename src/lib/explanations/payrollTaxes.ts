@@ -1,7 +1,7 @@
 import type { Decimal } from 'decimal.js';
 
 import type { DecimalString } from '../../engine/money';
-import type { PayPeriod } from '../../engine/paycheck';
+import type { PayPeriod } from '../../engine/payPeriod';
 import type { StatePayrollTax } from '../../engine/tax/payrollTaxes';
 import type { PayrollTaxRule } from '../../engine/tax/types';
 import type { Wages } from '../../engine/wages';
@@ -24,7 +24,7 @@ function listFlatTaxRows(
 export function explainSocialSecurity({ wages, withholding }: PayPeriod): Explanation {
   const { ssRate, ssWageBase } = withholding.taxTable.fica;
   return {
-    summary: `This tax stops once a job has paid you ${formatWholeDollars(ssWageBase)} in a year. Before this paycheck, you logged ${formatMoney(withholding.yearToDateWages)} for the year.`,
+    summary: `This tax stops once a job has paid you ${formatWholeDollars(ssWageBase)} in a year. Before this paycheck, ${formatMoney(withholding.yearToDateWages)} of your logged pay counted toward that.`,
     rows: listFlatTaxRows(wages, withholding.socialSecurity.taxedWages, ssRate),
   };
 }

@@ -22,6 +22,22 @@ export function createSubtotalRow(
   return { ...createRow(label, amount, detail), emphasis: 'subtotal' };
 }
 
+export function createTotalRow(
+  label: string,
+  amount: Decimal.Value,
+  detail?: string
+): ExplanationRow {
+  return { ...createRow(label, amount, detail), emphasis: 'total' };
+}
+
+export function createAnnualTaxableRow(annualTaxable: Decimal): ExplanationRow {
+  return createSubtotalRow(
+    'Yearly taxable pay',
+    annualTaxable,
+    annualTaxable.isZero() ? 'never below $0' : undefined
+  );
+}
+
 /** Returns no row for a zero amount. */
 export function listSubtractionRows(label: string, amount: Decimal.Value): ExplanationRow[] {
   return new Decimal(amount).isZero() ? [] : [{ label, amount: formatDeduction(amount) }];
@@ -42,7 +58,7 @@ export function listWageRows(
   return [
     createRow('Gross pay', gross),
     ...listSubtractionRows(exclusionLabel, gross.minus(taxedWages)),
-    createSubtotalRow('Taxed pay', taxedWages),
+    createSubtotalRow('Taxable pay', taxedWages),
   ];
 }
 

@@ -32,8 +32,9 @@ export function CurrentSecretEntry({
 
   async function checkSecret(secret: string): Promise<string | null> {
     try {
-      if (!(await dispatch(verifySecret(secret))))
+      if (!(await dispatch(verifySecret(secret)))) {
         return `Wrong ${SECRET_NAMES[secretType]}. Try again.`;
+      }
     } catch {
       return 'Secure storage didn’t respond. Try again, or restart your phone.';
     }

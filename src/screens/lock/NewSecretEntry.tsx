@@ -22,8 +22,9 @@ export function NewSecretEntry({ secretType, onSaved }: NewSecretEntryProps): Re
 
   async function acceptFirstEntry(secret: string): Promise<string | null> {
     const characterCount = [...secret].length;
-    if (characterCount < min || characterCount > max)
+    if (characterCount < min || characterCount > max) {
       return `That’s too ${characterCount < min ? 'short' : 'long'}. ${lengthRule}`;
+    }
     setFirstEntry(secret);
     return null;
   }

@@ -1,9 +1,9 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { JobFields } from '../../components/jobs/JobFields';
 import { OnboardingHeader } from '../../components/onboarding/OnboardingHeader';
-import { Button } from '../../components/ui/Button';
 import { Introduction } from '../../components/ui/Introduction';
 import { Screen } from '../../components/ui/Screen';
 import { JOB_FORM } from '../../forms/jobForm';
@@ -39,9 +39,7 @@ export function JobStep({ onBack }: { onBack: () => void }): ReactElement {
   return (
     <Screen
       header={<OnboardingHeader stepNumber={2} onBack={returnToTaxStep} onSkip={skipStep} />}
-      footer={
-        <Button label="Save job" isDisabled={formik.isSubmitting} onPress={formik.submitForm} />
-      }
+      footer={<SubmitButton label="Save job" formik={formik} />}
     >
       <Introduction
         title="Where do you work?"

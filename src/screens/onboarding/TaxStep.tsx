@@ -1,9 +1,9 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { OnboardingHeader } from '../../components/onboarding/OnboardingHeader';
 import { TaxBasicsFields } from '../../components/taxes/TaxBasicsFields';
-import { Button } from '../../components/ui/Button';
 import { Introduction } from '../../components/ui/Introduction';
 import { Screen } from '../../components/ui/Screen';
 import { TextButton } from '../../components/ui/TextButton';
@@ -29,9 +29,7 @@ export function TaxStep({ onFinish }: { onFinish: () => void }): ReactElement {
   return (
     <Screen
       header={<OnboardingHeader stepNumber={1} onSkip={() => confirmLeaving(onFinish)} />}
-      footer={
-        <Button label="Continue" isDisabled={formik.isSubmitting} onPress={formik.submitForm} />
-      }
+      footer={<SubmitButton label="Continue" formik={formik} />}
     >
       <Introduction
         hasLogo

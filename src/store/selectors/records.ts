@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { IsoDate } from '../../engine/dates';
-import type { Job, PayStub, Shift, TaxProfile } from '../../engine/records';
+import type { Job, PayStub, Shift, TaxProfile, TaxTerms } from '../../engine/records';
+import { getTermsOnDate } from '../../engine/versions';
 import type { Settings } from '../../storage/appData';
 import type { RootState } from '../store';
 
@@ -42,3 +43,6 @@ export const selectActiveShift = createSelector(
 /** A job implies completed onboarding, even when `settings` was lost. */
 export const selectIsOnboarded = (state: RootState): boolean =>
   state.data.settings.onboarded || state.data.jobs.length > 0;
+
+export const selectCurrentTaxTerms = (state: RootState): TaxTerms =>
+  getTermsOnDate<TaxTerms>(selectTaxProfile(state), selectToday(state));

@@ -34,7 +34,8 @@ export function deleteJob(jobId: string): AppThunk {
         payStubs.filter((stub) => stub.jobId !== jobId)
       )
     );
-    if (settings.activeShift?.jobId === jobId)
+    if (settings.activeShift?.jobId === jobId) {
       await ignoreFailure(writeSettings({ activeShift: null }));
+    }
   });
 }

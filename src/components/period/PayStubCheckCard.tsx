@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PayStubComparison } from './PayStubComparison';
 import { CARD_PADDING } from '../../constants/theme';
+import type { PayPeriod } from '../../engine/payPeriod';
 import type { PayStub } from '../../engine/records';
-import type { StubCheck } from '../../engine/reports/payStubCheck';
+import type { PayStubCheck } from '../../engine/reports/payStubCheck';
 import { formatDate } from '../../lib/dateFormat';
-import { formatHours, formatMoney } from '../../lib/numberFormat';
-import { describeStubCause, formatDifference, summarizeStubCheck } from '../../lib/stubCheckFormat';
-import { joinDetails } from '../../lib/text';
+import {
+  describePayStubCause,
+  suggestsUnderpayment,
+  summarizePayStubCheck,
+} from '../../lib/payStubCheckFormat';
 import { AppText } from '../ui/AppText';
 import { ListCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -15,43 +19,42 @@ import { InfoRow } from '../ui/InfoRow';
 import { layoutStyles } from '../ui/layoutStyles';
 import { MenuRow } from '../ui/MenuRow';
 
-interface StubCheckCardProps {
-  check: StubCheck;
+interface PayStubCheckCardProps {
+  period: PayPeriod;
+  check: PayStubCheck;
   stubs: readonly PayStub[];
   onEditStub: (stub: PayStub) => void;
-  onRemoveStub: (stub: PayStub) => void;
+  onDeleteStub: (stub: PayStub) => void;
   onEditJob: () => void;
   onEditTaxProfile: () => void;
   onSaveTimesheet: () => void;
 }
 
-export function StubCheckCard({
+export function PayStubCheckCard({
+  period,
   check,
   stubs,
   onEditStub,
-  onRemoveStub,
+  onDeleteStub,
   onEditJob,
   onEditTaxProfile,
   onSaveTimesheet,
-}: StubCheckCardProps): ReactElement {
+}: PayStubCheckCardProps): ReactElement {
   const { cause } = check.finding;
-  const suggestsTimesheet =
-    cause === 'overtimeAtRegularRate' || (cause === 'hours' && check.netDifference.isNegative());
+  const { title, tone } = summarizePayStubCheck(check);
+  const linksToSettings = cause === 'deductions' || check.hasDifferentDeductions;
   return (
     <ListCard>
       <View style={styles.result}>
         <InfoRow
           icon={cause === 'match' ? 'check' : 'scale-unbalanced'}
-          tone={summarizeStubCheck(check).tone}
-          title={
-            cause === 'match'
-              ? 'Your pay stub matches'
-              : `Paid ${formatDifference(check.netDifference)} than estimated`
-          }
-          description={describeStubCause(check)}
+          tone={tone}
+          title={title}
+          description={describePayStubCause(check)}
         />
+        <PayStubComparison period={period} check={check} />
       </View>
-      {suggestsTimesheet && (
+      {suggestsUnderpayment(check) && (
         <MenuRow
           icon="file-delimited-outline"
           label="Timesheet for payroll"
@@ -59,41 +62,34 @@ export function StubCheckCard({
         />
       )}
       {cause === 'rate' && (
-        <MenuRow icon="briefcase-outline" label="Check this job’s rate" onPress={onEditJob} />
+        <MenuRow icon="briefcase-outline" label="This job’s rate" onPress={onEditJob} />
       )}
-      {cause === 'deductions' && (
+      {linksToSettings && (
         <MenuRow icon="piggy-bank-outline" label="Deductions and W-4" onPress={onEditJob} />
       )}
-      {cause === 'deductions' && (
+      {linksToSettings && (
         <MenuRow icon="bank-outline" label="Tax profile" onPress={onEditTaxProfile} />
       )}
       {stubs.map((stub) => {
-        const title = `Stub of ${formatDate(stub.payday, 'monthDay')}`;
+        const stubName = `${formatDate(stub.payday, 'monthDay')} pay stub`;
         return (
           <View key={stub.id} style={[layoutStyles.listRow, styles.stub]}>
-            <View accessible style={layoutStyles.fill}>
-              <AppText weight="semibold">{title}</AppText>
-              <AppText variant="caption">
-                {joinDetails(
-                  `${formatMoney(stub.net)} net`,
-                  stub.gross !== null && `${formatMoney(stub.gross)} gross`,
-                  stub.paidMinutes !== null && formatHours(stub.paidMinutes)
-                )}
-              </AppText>
-            </View>
+            <AppText variant="secondary" style={layoutStyles.fill}>
+              {stubName}
+            </AppText>
             <IconButton
               icon="pencil-outline"
               size={20}
               color="primary"
-              label={`Edit ${title}`}
+              label={`Edit ${stubName}`}
               onPress={() => onEditStub(stub)}
             />
             <IconButton
               icon="trash-can-outline"
               size={20}
               color="textSecondary"
-              label={`Remove ${title}`}
-              onPress={() => onRemoveStub(stub)}
+              label={`Remove ${stubName}`}
+              onPress={() => onDeleteStub(stub)}
             />
           </View>
         );
@@ -103,6 +99,6 @@ export function StubCheckCard({
 }
 
 const styles = StyleSheet.create({
-  result: { padding: CARD_PADDING },
-  stub: { gap: 0, paddingRight: 4, paddingVertical: 6 },
+  result: { gap: CARD_PADDING, padding: CARD_PADDING },
+  stub: { gap: 0, paddingRight: 2, paddingVertical: 0 },
 });

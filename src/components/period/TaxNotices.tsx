@@ -1,32 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { getYear } from '../../engine/dates';
-import { sumUncoveredAmounts } from '../../engine/deductions';
-import type { PayPeriod } from '../../engine/paycheck';
-import { formatMoney } from '../../lib/numberFormat';
+import type { PayPeriod } from '../../engine/payPeriod';
 import { describeProvisionalTable, describeSubstitutedYear } from '../../lib/taxTableFormat';
 import { NoStateNotice } from '../taxes/NoStateNotice';
 import { Notice } from '../ui/Notice';
 
-interface PeriodNoticesProps {
+interface TaxNoticesProps {
   period: PayPeriod;
   onEditTaxProfile: () => void;
 }
 
-export function PeriodNotices({ period, onEditTaxProfile }: PeriodNoticesProps): ReactElement {
+export function TaxNotices({ period, onEditTaxProfile }: TaxNoticesProps): ReactElement {
   const { taxTable, stateTable, state, local } = period.withholding;
-  const uncoveredAmount = sumUncoveredAmounts(period.deductionLines);
   const yearText = describeSubstitutedYear(getYear(period.payday), taxTable.year);
   const provisionalText =
     stateTable && state.method === 'formula' && describeProvisionalTable(stateTable, taxTable.year);
   return (
     <>
-      {!uncoveredAmount.isZero() && (
-        <Notice icon="alert-outline" tone="warning">
-          This paycheck is too small to cover {formatMoney(uncoveredAmount)} of taxes and
-          deductions. It may come out of a later paycheck, or be due at tax time.
-        </Notice>
-      )}
       {state.method === 'noStateSelected' && <NoStateNotice onPress={onEditTaxProfile} />}
       {local.method === 'noCountySelected' && (
         <Notice

@@ -3,7 +3,7 @@ import { calculateElapsedMinutes, createLocalInstant } from '../../src/engine/lo
 import type { Job, Shift } from '../../src/engine/records';
 import { createBlankJob } from '../../src/forms/jobForm';
 
-export function buildJob(
+export function createSampleJob(
   today: IsoDate,
   fields: Partial<Job> & Pick<Job, 'id' | 'name' | 'hourlyRate'>
 ): Job {
@@ -21,8 +21,8 @@ export function buildJob(
   };
 }
 
-/** A job has at most one built shift per date, and job IDs must differ in their last character. */
-export function buildShift(
+/** A job has at most one sample shift per date, and job IDs must differ in their last character. */
+export function createSampleShift(
   job: Job,
   date: IsoDate,
   [startHour, endHour]: readonly [number, number],

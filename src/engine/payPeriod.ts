@@ -27,8 +27,7 @@ export interface PayPeriod extends PeriodDates, Record<DeductionType, DecimalStr
   net: DecimalString;
   /** The job terms in force on `end`. */
   jobTerms: JobTerms;
-  /** The tax terms in force on `payday`. */
-  taxTerms: TaxTerms;
+
   earnings: Earnings;
   wages: Wages;
   withholding: Withholding;
@@ -89,7 +88,6 @@ export function calculatePayPeriod(input: PayPeriodInput): PayPeriod {
     afterTaxDeduction: sumLines('afterTaxDeduction'),
     net: net.toFixed(2),
     jobTerms,
-    taxTerms,
     earnings,
     wages,
     withholding,
