@@ -67,7 +67,7 @@ test('a PIN is required after a reload', async ({ app }) => {
 test('History renders only part of ten years', async ({ app, page }) => {
   await app.openPath('/?scenario=large&today=2027-12-15');
   await app.pressControls('History');
-  await expect(app.getText('December 2027')).toBeVisible();
+  await expect(app.getText('Dec 2027 paydays')).toBeVisible();
   const rows = page.getByRole('button', { name: /gross/ });
   await expect(rows.first()).toBeVisible();
   expect(await rows.count()).toBeLessThan(100);

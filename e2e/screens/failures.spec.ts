@@ -1,3 +1,4 @@
+import { createShift } from '../../test/support/factories';
 import { test } from '../support/fixtures';
 
 const LAUNCH_FAILURES = {
@@ -32,6 +33,16 @@ test('failed saves', async ({ app, inspectState }) => {
     'Save shifts'
   );
   await inspectState('timesheet-save-failed', 'Couldn’t save the file');
+});
+
+test('full storage', async ({ app, inspectState }) => {
+  await app.openWithData({
+    shifts: Array.from({ length: 2600 }, () =>
+      createShift({ date: '2026-06-01', note: '夜'.repeat(200) })
+    ),
+  });
+  await app.pressControls('Add shift', 'Save shift');
+  await inspectState('storage-full-dialog', 'There’s no room to save this');
 });
 
 test.describe(() => {

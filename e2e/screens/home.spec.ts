@@ -25,7 +25,7 @@ test('sample data', async ({ app, inspectState }) => {
   await app.pressControls(/^Log 5 – 9 PM/);
   await inspectState('home-logged-toast', 'Add tips');
   await app.pressControls('Add tips');
-  await inspectState('shift-add-tips', 'Tips on paycheck');
+  await inspectState('home-add-tips-sheet', 'Tips on paycheck');
   await app.pressControls('Close');
   await app.scrollToText('Upcoming paydays');
   await inspectState('home-upcoming-paydays', 'Upcoming paydays');
@@ -71,8 +71,15 @@ test('a finished review', async ({ app, inspectState }) => {
 
 test('calendar', async ({ app, inspectState }) => {
   await app.openScenario('sample');
-  await app.pressControls('Calendar', /^Friday, January 15/);
+  await app.pressControls('Calendar');
   await inspectState('calendar', 'January 2027');
+  await app.pressControls(/^Friday, January 15/);
+  await inspectState('calendar-payday', '3:30 PM');
   await app.pressControls('Next month', 'Copy last week');
   await inspectState('calendar-copied', 'Planned 7 shifts');
+});
+
+test('only an archived job', async ({ app, inspectState }) => {
+  await app.openWithData({ jobs: [createJob({ archived: true })], shifts: [createShift()] });
+  await inspectState('home-no-active-jobs', 'No active jobs');
 });

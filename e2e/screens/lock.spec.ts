@@ -16,6 +16,9 @@ test('wrong PINs', async ({ app, inspectState }) => {
 test('password', async ({ app, inspectState }) => {
   await app.openScenario('locked-password');
   await inspectState('lock-password', 'Enter your password');
+  await app.fillField('Password', 'mistyped');
+  await app.pressControls('Unlock');
+  await inspectState('lock-password-wrong', 'Wrong password');
   await app.fillField('Password', 'payday');
   await app.pressControls('Unlock', 'Settings', /^App lock/);
   await inspectState('app-lock-on', 'Locked with a password');

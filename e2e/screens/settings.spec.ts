@@ -6,7 +6,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('preferences', async ({ app, inspectState }) => {
-  await inspectState('settings', 'Erase all data');
+  await inspectState('settings', 'Tax profile');
   await app.pressControls(/^Week starts on/);
   await inspectState('settings-week-start-sheet', 'This sets the calendar.');
   await app.pressControls('Close', 'Erase all data');
@@ -19,7 +19,8 @@ test('taxes', async ({ app, inspectState }) => {
   await app.pressControls(/^Tax tables/);
   await inspectState('tax-tables', 'Tax year 2027');
   await app.pressControls('Back', /^Tax profile/);
-  await inspectState('tax-profile', 'State rate override');
+  await inspectState('tax-profile', 'Filing status');
+  await inspectState('tax-profile-adjustments', 'school district');
   await app.pressControls('Married filing jointly', /^State,/, 'Georgia');
   await inspectState('tax-profile-spouse', 'My spouse works');
   await app.pressControls('Save');

@@ -1,9 +1,10 @@
+import { createJob, createShift } from '../../test/support/factories';
 import { test } from '../support/fixtures';
 
 test('a new shift', async ({ app, inspectState }) => {
   await app.openScenario('sample');
   await app.pressControls('Add shift', 'Riverside Clinic');
-  await inspectState('shift-editor', 'Adds an estimated');
+  await inspectState('shift-editor', 'New shift');
   await app.pressControls(/^Pay for this shift/, /^Holiday premium/);
   await inspectState('shift-pay-sheet', 'Holiday multiplier');
   await app.pressControls('Done', /^Repeat/, 'Monday', 'Friday');
@@ -47,5 +48,26 @@ test('deleting a repeat', async ({ app, inspectState }) => {
 test('a forgotten clock-out', async ({ app, inspectState }) => {
   await app.openScenario('forgot-clock-out');
   await app.pressControls('Clock out');
-  await inspectState('shift-editor-clock-out', 'The clock ran for more than 16 hours.');
+  await inspectState('shift-editor-clock-out', 'The clock ran for 19 hours.');
+});
+
+test('a planned night shift with cash tips', async ({ app, inspectState }) => {
+  const nightTimes = { startMinute: 1140, endMinute: 60, durationMinutes: 360 };
+  await app.openWithData({
+    jobs: [createJob({ name: 'Harbor Grill', hourlyRate: '2.13', tippedMinimumWage: '7.25' })],
+    shifts: [
+      createShift({ paycheckTips: '200' }),
+      createShift({
+        ...nightTimes,
+        date: '2027-01-13',
+        status: 'planned',
+        differentialPerHour: '1',
+      }),
+    ],
+  });
+  await app.pressControls('Add shift');
+  await app.fillField('Cash tips', '240');
+  await inspectState('shift-editor-tips', 'Shifts like this had');
+  await app.pressControls('Save shift');
+  await inspectState('shift-replace-plan-sheet', 'Is this the shift you planned?');
 });

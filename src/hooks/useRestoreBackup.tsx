@@ -6,6 +6,7 @@ import { RestoreComparison } from '../components/settings/RestoreComparison';
 import { describeBackupError } from '../lib/backupErrors';
 import { formatDate } from '../lib/dateFormat';
 import type { Backup } from '../storage/backupFormat';
+import { selectToday } from '../store/selectors/records';
 import { readBackupFile, restoreBackup } from '../store/thunks/backup';
 
 /** Returns a function that picks a backup file, validates it, asks and then restores it. */
@@ -37,7 +38,7 @@ export function useRestoreBackup(): () => Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'backup-restore',
       tone: replacesRecords ? 'error' : 'primary',
-      title: `Restore the backup of ${formatDate(backup.date, 'monthDayYear')}?`,
+      title: `Restore the backup of ${formatDate(backup.date, 'monthDay', selectToday(store.getState()))}?`,
       message:
         'It replaces the jobs, shifts, pay stubs and tax profile on this phone. Your app lock stays as it is.',
       confirmLabel: replacesRecords ? 'Replace' : 'Restore',

@@ -16,6 +16,7 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useListContentStyle } from '../hooks/useListContentStyle';
 import { usePressThrottle } from '../hooks/usePressThrottle';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { useShiftActions } from '../hooks/useShiftActions';
 import { useShiftNavigation } from '../hooks/useShiftNavigation';
 import { formatDate } from '../lib/dateFormat';
@@ -29,6 +30,7 @@ export function PlannedReviewScreen(): ReactElement {
   const shifts = useAppSelector(selectPastPlannedShifts);
   const jobsById = useAppSelector(selectJobsById);
   const contentStyle = useListContentStyle('stack');
+  const scrollEdgeProps = useScrollEdge();
   const { markWorked, deleteWithUndo } = useShiftActions();
   const { openShift } = useShiftNavigation();
   const throttlePress = usePressThrottle();
@@ -69,6 +71,7 @@ export function PlannedReviewScreen(): ReactElement {
       footer={shifts.length === 0 && <Button label="Done" onPress={navigation.goBack} />}
     >
       <FlatList
+        {...scrollEdgeProps}
         data={shifts}
         renderItem={renderShift}
         contentContainerStyle={[contentStyle, layoutStyles.column]}

@@ -29,7 +29,7 @@ const RULE_OPTIONS = OVERTIME_RULES.map((rule) => ({
 const DEFAULT_WORKWEEK = -1;
 
 export function OvertimeFields({ weekStart }: { weekStart: number }): ReactElement {
-  const { values, setFieldValue } = useFormikContext<OvertimeValues>();
+  const { values, isValid, setFieldValue } = useFormikContext<OvertimeValues>();
   const { requestChoice } = useDialogs();
 
   async function pickWorkweekStart(): Promise<void> {
@@ -56,14 +56,16 @@ export function OvertimeFields({ weekStart }: { weekStart: number }): ReactEleme
         value={values.otRule}
         onChange={(rule) => setFieldValue('otRule', rule)}
       />
-      <Columns>
-        <FormTextField name="otMultiplier" label="Overtime multiplier" unit="multiplier" />
-        <PickerField
-          label="Workweek starts on"
-          value={WEEKDAY_NAMES[values.workweekStart ?? weekStart]}
-          onPress={pickWorkweekStart}
-        />
-      </Columns>
+      {(values.otRule !== 'none' || !isValid) && (
+        <Columns>
+          <FormTextField name="otMultiplier" label="Overtime multiplier" unit="multiplier" />
+          <PickerField
+            label="Workweek starts on"
+            value={WEEKDAY_NAMES[values.workweekStart ?? weekStart]}
+            onPress={pickWorkweekStart}
+          />
+        </Columns>
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { createContext, useCallback, useRef, type ReactElement, type ReactNode }
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PAGE_MARGIN } from '../../constants/theme';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 
 type SetKeptInView = (target: View | null, isKeptInView: boolean) => void;
 
@@ -14,6 +15,7 @@ interface FormScrollViewProps {
 
 /** Keeps one descendant, such as the focused field with its error, in view as sizes change. */
 export function FormScrollView({ children, contentStyle }: FormScrollViewProps): ReactElement {
+  const scrollEdgeProps = useScrollEdge();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const targetRef = useRef<View>(null);
@@ -47,9 +49,10 @@ export function FormScrollView({ children, contentStyle }: FormScrollViewProps):
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       contentContainerStyle={styles.growing}
-      scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => {
-        viewportRef.current.offset = nativeEvent.contentOffset.y;
+      {...scrollEdgeProps}
+      onScroll={(event) => {
+        scrollEdgeProps.onScroll(event);
+        viewportRef.current.offset = event.nativeEvent.contentOffset.y;
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 import { PAGE_MARGIN } from '../../constants/theme';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import { createThemedStyles } from '../../hooks/useTheme';
 
 interface TabScreenProps {
@@ -25,6 +26,7 @@ export function TabScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentStyle = useListContentStyle('tab');
+  const scrollEdgeProps = useScrollEdge();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[layoutStyles.splitRow, styles.header]}>
@@ -34,7 +36,10 @@ export function TabScreen({
         {action}
       </View>
       {isScrollable ? (
-        <ScrollView contentContainerStyle={[contentStyle, layoutStyles.column]}>
+        <ScrollView
+          {...scrollEdgeProps}
+          contentContainerStyle={[contentStyle, layoutStyles.column]}
+        >
           {children}
         </ScrollView>
       ) : (

@@ -11,6 +11,7 @@ import type { PeriodReference } from '../../engine/reports/periodEstimates';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useOpenPeriod } from '../../hooks/useOpenPeriod';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import { formatDate } from '../../lib/dateFormat';
 import { groupByPaydayMonth, HISTORY_PAGE_ROW_COUNT } from '../../lib/historyRows';
 import { hasAmbiguousInitial } from '../../lib/jobInitials';
@@ -30,6 +31,7 @@ interface HistoryListProps {
 export function HistoryList({ jobId, periods }: HistoryListProps): ReactElement {
   const openPeriod = useOpenPeriod();
   const contentStyle = useListContentStyle('tab');
+  const scrollEdgeProps = useScrollEdge();
   const [chartPageIndex, setChartPageIndex] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
   const today = useAppSelector(selectToday);
@@ -48,6 +50,7 @@ export function HistoryList({ jobId, periods }: HistoryListProps): ReactElement 
 
   return (
     <SectionList
+      {...scrollEdgeProps}
       sections={sections}
       keyExtractor={({ calculator, dates }) => `${calculator.job.id}/${dates.start}`}
       contentContainerStyle={contentStyle}
