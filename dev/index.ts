@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 
 import { createApp } from '../src/App';
 import { createBrowserServices } from './browser/browserServices';
-import { applyPhoneFrame } from './browser/phoneFrame';
+import { applyPhoneStyles } from './browser/phoneStyles';
 import { deviceServices } from '../src/services/deviceServices';
 
 const isBrowser = Platform.OS === 'web';
-if (isBrowser) applyPhoneFrame();
+if (isBrowser) applyPhoneStyles();
 registerRootComponent(createApp(isBrowser ? createBrowserServices() : deviceServices));

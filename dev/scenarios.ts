@@ -74,7 +74,7 @@ const SCENARIOS: Partial<Record<string, CreateScenario>> = {
       remove: rejectOperation,
     },
     secureStorage: { ...createMemoryStore(), set: rejectOperation },
-    files: { saveFile: rejectOperation, pickFile: rejectOperation },
+    files: { pickDirectory: rejectOperation, pickFile: rejectOperation },
   }),
   'read-failure': () => ({ storage: { ...createMemoryStore(), get: rejectOperation } }),
   corrupt: (today) => ({

@@ -40,7 +40,7 @@ export function createApp(services: Services): ComponentType {
   return function App(): ReactElement {
     // Android can remount the root in a surviving JS runtime, and a new store starts locked.
     const [store] = useState(() => createAppStore(services));
-    const [unfinishedTasks] = useState(() => new Set<symbol>());
+    const [unfinishedTasks] = useState(() => new Set<string>());
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>

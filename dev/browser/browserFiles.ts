@@ -1,12 +1,11 @@
 import type { FileService, PickedFile, TextFile } from '../../src/services/types';
 
-async function saveFile({ name, mimeType, text }: TextFile): Promise<boolean> {
+function downloadFile({ name, mimeType, text }: TextFile): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);
-  return true;
 }
 
 function pickFile(): Promise<PickedFile | null> {
@@ -27,4 +26,7 @@ function pickFile(): Promise<PickedFile | null> {
 }
 
 /** Saves by download and picks with a file input. */
-export const browserFiles: FileService = { saveFile, pickFile };
+export const browserFiles: FileService = {
+  pickDirectory: async () => ({ writeFile: downloadFile }),
+  pickFile,
+};

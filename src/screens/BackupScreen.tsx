@@ -40,10 +40,7 @@ export function BackupScreen(): ReactElement {
         <DetailRow label="On this phone">
           <Emphasis>{summarizeData(data)}</Emphasis>
         </DetailRow>
-        <Button
-          label="Save a backup"
-          onPress={() => runFileSave(saveBackupFile(), 'Backup saved')}
-        />
+        <Button label="Save a backup" onPress={() => runFileSave(saveBackupFile, 'Backup saved')} />
         {Platform.OS === 'android' && (
           <AppText variant="caption">
             Android doesn’t allow the Download folder itself. Pick Documents, or make a new folder.

@@ -67,7 +67,10 @@ export function PeriodDetailScreen({
   const shifts = calculator.getShifts(dates);
 
   const saveTimesheet = (): Promise<void> =>
-    runFileSave(saveTimesheetFile([calculator], dates), 'Timesheet saved');
+    runFileSave(
+      (directory) => saveTimesheetFile(directory, [calculator], dates),
+      'Timesheet saved'
+    );
 
   function addShift(): void {
     openNewShift({ jobId, date: isInRange(today, dates) ? today : dates.start });

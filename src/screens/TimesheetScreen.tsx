@@ -54,7 +54,12 @@ export function TimesheetScreen(): ReactElement {
             <Button
               label="Save shifts"
               isDisabled={shiftCount === 0}
-              onPress={() => runFileSave(saveTimesheetFile(calculators, range), 'Timesheet saved')}
+              onPress={() =>
+                runFileSave(
+                  (directory) => saveTimesheetFile(directory, calculators, range),
+                  'Timesheet saved'
+                )
+              }
             />
           </Card>
           <Card>
@@ -67,7 +72,12 @@ export function TimesheetScreen(): ReactElement {
               variant="secondary"
               label="Save paychecks"
               isDisabled={paycheckCount === 0}
-              onPress={() => runFileSave(savePaychecksFile(calculators, year), 'Paychecks saved')}
+              onPress={() =>
+                runFileSave(
+                  (directory) => savePaychecksFile(directory, calculators, year),
+                  'Paychecks saved'
+                )
+              }
             />
           </Card>
           <Notice>For one pay period, open it from History and tap “Save a timesheet”.</Notice>

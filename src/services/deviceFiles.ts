@@ -1,7 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { FileService, PickedFile, TextFile } from './types';
+import type { FileService, PickedDirectory, PickedFile, TextFile } from './types';
 
 /** The codes with which `pickDirectoryAsync` rejects on cancel: iOS, then Android. */
 const CANCEL_ERROR_CODES: readonly unknown[] = [
@@ -9,18 +9,7 @@ const CANCEL_ERROR_CODES: readonly unknown[] = [
   'ERR_PICKER_CANCELLED',
 ];
 
-async function pickDirectory(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (CANCEL_ERROR_CODES.includes((error as { code?: unknown }).code)) return null;
-    throw error;
-  }
-}
-
-async function saveFile({ name, mimeType, text }: TextFile): Promise<boolean> {
-  const directory = await pickDirectory();
-  if (!directory) return false;
+function writeNewFile(directory: Directory, { name, mimeType, text }: TextFile): void {
   const file = directory.createFile(name, mimeType);
   try {
     file.write(text);
@@ -29,7 +18,26 @@ async function saveFile({ name, mimeType, text }: TextFile): Promise<boolean> {
     file.delete();
     throw error;
   }
-  return true;
+}
+
+async function pickDirectory(): Promise<PickedDirectory | null> {
+  try {
+    const directory = await Directory.pickDirectoryAsync();
+    return { writeFile: (file) => writeNewFile(directory, file) };
+  } catch (error) {
+    if (CANCEL_ERROR_CODES.includes((error as { code?: unknown }).code)) return null;
+    throw error;
+  }
+}
+
+function deleteTemporaryCopy(file: File): void {
+  // iOS picks a copy inside the app's sandbox. On Android, the file is the user's original.
+  if (Platform.OS !== 'ios') return;
+  try {
+    file.delete();
+  } catch {
+    // A failed cleanup must not refuse a valid backup.
+  }
 }
 
 async function pickFile(): Promise<PickedFile | null> {
@@ -39,11 +47,8 @@ async function pickFile(): Promise<PickedFile | null> {
   return {
     byteCount: file.size,
     readText: () => file.text(),
-    releaseFile: () => {
-      // iOS picks a copy inside the app's sandbox. On Android, the file is the user's original.
-      if (Platform.OS === 'ios') file.delete();
-    },
+    releaseFile: () => deleteTemporaryCopy(file),
   };
 }
 
-export const deviceFiles: FileService = { saveFile, pickFile };
+export const deviceFiles: FileService = { pickDirectory, pickFile };

@@ -27,10 +27,13 @@ export interface PickedFile {
   releaseFile(): void;
 }
 
+export interface PickedDirectory {
+  writeFile(file: TextFile): void;
+}
+
+/** Both functions resolve to null when the user cancels. */
 export interface FileService {
-  /** Writes `file` to a directory that the user picks. Resolves to false when the user cancels. */
-  saveFile(file: TextFile): Promise<boolean>;
-  /** Resolves to null when the user cancels. */
+  pickDirectory(): Promise<PickedDirectory | null>;
   pickFile(): Promise<PickedFile | null>;
 }
 

@@ -41,3 +41,11 @@ export async function readLockRecord(secureStorage: KeyValueStore): Promise<Lock
 export function writeLockRecord(secureStorage: KeyValueStore, record: LockRecord): Promise<void> {
   return secureStorage.set(LOCK_RECORD_KEY, JSON.stringify(record));
 }
+
+export async function deleteLockRecord(secureStorage: KeyValueStore): Promise<void> {
+  await secureStorage.remove(LOCK_RECORD_KEY);
+  // On iOS, a failed delete resolves without an error.
+  if ((await secureStorage.get(LOCK_RECORD_KEY)) !== null) {
+    throw new Error(`Secure storage key "${LOCK_RECORD_KEY}" still exists after its removal`);
+  }
+}

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { shouldAutoLock, type ClockReading } from '../lib/lockPolicy';
 import type { SecretType } from '../storage/appData';
 
 export type LockFailure = 'recordUnreadable' | 'recordMissing';
@@ -17,12 +18,15 @@ export type LockConfiguration = EnabledLock | { status: 'disabled' } | { status:
 interface LockState {
   configuration: LockConfiguration;
   isAuthenticated: boolean;
+  /** Null in the foreground. */
+  backgroundedAt: ClockReading | null;
 }
 
 /** Fails closed: the app is locked until launch has read the secure record. */
 const INITIAL_STATE: LockState = {
   configuration: { status: 'recordUnreadable' },
   isAuthenticated: false,
+  backgroundedAt: null,
 };
 
 export const lockSlice = createSlice({
@@ -32,10 +36,20 @@ export const lockSlice = createSlice({
     setLockConfiguration(state, { payload }: PayloadAction<LockConfiguration>) {
       state.configuration = payload;
     },
-    setAuthenticated(state, { payload }: PayloadAction<boolean>) {
-      state.isAuthenticated = payload;
+    markAuthenticated(state) {
+      state.isAuthenticated = true;
+    },
+    enterBackground(state, { payload }: PayloadAction<ClockReading>) {
+      state.backgroundedAt ??= payload;
+    },
+    enterForeground(state, { payload }: PayloadAction<ClockReading>) {
+      if (state.backgroundedAt && shouldAutoLock(state.backgroundedAt, payload)) {
+        state.isAuthenticated = false;
+      }
+      state.backgroundedAt = null;
     },
   },
 });
 
-export const { setLockConfiguration, setAuthenticated } = lockSlice.actions;
+export const { setLockConfiguration, markAuthenticated, enterBackground, enterForeground } =
+  lockSlice.actions;

@@ -20,7 +20,7 @@ test('Settings shows the date of the last backup', async () => {
 });
 
 test('a canceled directory picker records no backup', async () => {
-  jest.spyOn((await openBackupScreen()).files, 'saveFile').mockResolvedValue(false);
+  jest.spyOn((await openBackupScreen()).files, 'pickDirectory').mockResolvedValue(null);
   await pressControls('Save a backup', 'Back');
   expectLabels('Backup and restore, No backup yet');
 });

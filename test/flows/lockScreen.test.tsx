@@ -156,6 +156,34 @@ test('a root that remounts in the same runtime starts locked', async () => {
 });
 
 describe('a file picker that outlasts the auto-lock timeout', () => {
+  async function pickBackupDirectoryAfterAnHour() {
+    const services = await renderUnlockedApp();
+    await pressControls('Settings', /^Backup and restore/);
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + 3_600_000);
+    await pressControls('Save a backup');
+    await setAppState('active');
+    return services.files;
+  }
+
+  test('writes no file while the app is locked', async () => {
+    expect((await pickBackupDirectoryAfterAnHour()).savedFiles).toEqual([]);
+  });
+
+  test('writes the file after unlocking', async () => {
+    const files = await pickBackupDirectoryAfterAnHour();
+    await enterPin(TEST_PIN);
+    expect(files.savedFiles).toHaveLength(1);
+  });
+
+  test('writes no file after an erase', async () => {
+    const files = await pickBackupDirectoryAfterAnHour();
+    await pressControls('Forgot your PIN?', 'Erase all data');
+    await fillFields({ 'Type ERASE to confirm': 'ERASE' });
+    await pressControls('Erase');
+    expect(files.savedFiles).toEqual([]);
+  });
+
   test('keeps the restore confirmation', async () => {
     (await renderUnlockedApp()).files.pickedText = JSON.stringify(backupFixture);
     await pressControls('Settings', /^Backup and restore/, 'Restore from a backup');
@@ -165,7 +193,7 @@ describe('a file picker that outlasts the auto-lock timeout', () => {
   });
 
   test('keeps the report of a failed backup', async () => {
-    rejectCalls((await renderUnlockedApp()).files, 'saveFile');
+    rejectCalls((await renderUnlockedApp()).files, 'pickDirectory');
     await pressControls('Settings', /^Backup and restore/, 'Save a backup');
     await suspendApp(70_000);
     await enterPin(TEST_PIN);

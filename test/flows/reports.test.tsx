@@ -116,7 +116,7 @@ describe('CSV files', () => {
   });
 
   test('a failed write is reported', async () => {
-    rejectCalls((await renderApp(TWO_JOB_DATA)).files, 'saveFile');
+    rejectCalls((await renderApp(TWO_JOB_DATA)).files, 'pickDirectory');
     await pressControls(/^Next paycheck/, 'Save a timesheet');
     expectText('Couldn’t save the file');
   });

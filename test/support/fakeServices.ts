@@ -32,7 +32,7 @@ export function createFakeServices({ data = {}, rawValues = {}, lockRecord } = {
   const files = {
     savedFiles: [],
     pickedText: null,
-    saveFile: async (file) => files.savedFiles.push(file) > 0,
+    pickDirectory: async () => ({ writeFile: (file) => files.savedFiles.push(file) }),
     pickFile: async () => {
       const text = files.pickedText;
       return text === null

@@ -11,7 +11,9 @@ import { selectIsLocked } from '../selectors/lock';
 const FIXTURE_TEXT = JSON.stringify(backupFixture);
 
 async function createBackupText(services) {
-  await (await launchStore(services)).dispatch(saveBackupFile());
+  await (
+    await launchStore(services)
+  ).dispatch(saveBackupFile(await services.files.pickDirectory()));
   return services.files.savedFiles[0].text;
 }
 

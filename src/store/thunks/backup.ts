@@ -2,7 +2,7 @@ import { createQueuedThunk, ignoreFailure } from './queuedThunk';
 import { updateSettings } from './settings';
 import { getLocalDate } from '../../engine/localTime';
 import { createFileName } from '../../lib/fileNames';
-import type { PickedFile } from '../../services/types';
+import type { PickedDirectory, PickedFile } from '../../services/types';
 import {
   getRestoredData,
   MAX_BACKUP_FILE_BYTES,
@@ -17,18 +17,16 @@ import { replaceCollections } from '../dataSlice';
 import { updateRuntime } from '../runtimeSlice';
 import type { AppThunk } from '../store';
 
-/** Resolves to false when the user cancels. */
-export function saveBackupFile(): AppThunk<boolean> {
+export function saveBackupFile(directory: PickedDirectory): AppThunk {
   return async (dispatch, getState, { services }) => {
     const now = services.getTimestamp();
     const date = getLocalDate(now);
-    const isSaved = await services.files.saveFile({
+    directory.writeFile({
       name: createFileName('backup', now, 'json'),
       mimeType: 'application/json',
       text: serializeBackup({ date, data: getState().data }),
     });
-    if (isSaved) await ignoreFailure(dispatch(updateSettings({ lastBackupDate: date })));
-    return isSaved;
+    await ignoreFailure(dispatch(updateSettings({ lastBackupDate: date })));
   };
 }
 

@@ -2,13 +2,14 @@ import { createQueuedThunk, ignoreFailure, type QueuedTaskContext } from './queu
 import { getLockoutMs } from '../../lib/lockPolicy';
 import type { SecretType } from '../../storage/appData';
 import {
+  deleteLockRecord,
   LOCK_RECORD_KEY,
   readLockRecord,
   writeLockRecord,
   type LockRecord,
 } from '../../storage/lockRecord';
 import { hasStaleLockMarker, removeStaleLockMarker } from '../../storage/staleLockRecord';
-import { setAuthenticated, setLockConfiguration } from '../lockSlice';
+import { markAuthenticated, setLockConfiguration } from '../lockSlice';
 import type { AppThunk, StoreServices } from '../store';
 
 function hashSecret(services: StoreServices, salt: string, secret: string): Promise<string> {
@@ -34,7 +35,7 @@ async function readClampedRecord({ services }: QueuedTaskContext): Promise<LockR
   return clampedRecord;
 }
 
-/** The secure record is authoritative, and every load retries this copy of its type. */
+/** The secure record is authoritative, and every unlock retries this copy of its type. */
 async function mirrorLockType(context: QueuedTaskContext, { lockType }: LockRecord): Promise<void> {
   if (context.getData().settings.lockType === lockType) return;
   await ignoreFailure(context.writeSettings({ lockType }));
@@ -45,7 +46,6 @@ export async function loadLockConfiguration(context: QueuedTaskContext): Promise
     const record = await readClampedRecord(context);
     if (record) {
       dispatchLockConfiguration(context, record);
-      await mirrorLockType(context, record);
     } else {
       const expectsRecord = context.getData().settings.lockType !== 'none';
       context.dispatch(
@@ -91,7 +91,8 @@ export function verifySecret(secret: string): AppThunk<boolean> {
     const resetRecord = { ...record, failedAttempts: 0, lockedUntil: null };
     await ignoreFailure(writeLockRecord(services.secureStorage, resetRecord));
     dispatchLockConfiguration(context, resetRecord);
-    context.dispatch(setAuthenticated(true));
+    context.dispatch(markAuthenticated());
+    await mirrorLockType(context, record);
     return true;
   });
 }
@@ -106,7 +107,7 @@ export function setLock(lockType: SecretType, secret: string): AppThunk {
     const replacesStaleRecord = await hasStaleLockMarker(services.storage);
     await writeLockRecord(services.secureStorage, record);
     if (replacesStaleRecord) await removeStaleLockMarker(services.storage);
-    context.dispatch(setAuthenticated(true));
+    context.dispatch(markAuthenticated());
     dispatchLockConfiguration(context, record);
     await mirrorLockType(context, record);
   });
@@ -116,7 +117,7 @@ export function setLock(lockType: SecretType, secret: string): AppThunk {
 export function removeLock(): AppThunk {
   return createQueuedThunk(async ({ services, dispatch, writeSettings }) => {
     await writeSettings({ lockType: 'none' });
-    await services.secureStorage.remove(LOCK_RECORD_KEY);
+    await deleteLockRecord(services.secureStorage);
     dispatch(setLockConfiguration({ status: 'disabled' }));
   });
 }

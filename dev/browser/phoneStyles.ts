@@ -1,13 +1,14 @@
-const FRAME_CSS = `
+const PHONE_CSS = `
+  textarea { field-sizing: content; }
   @media (min-width: 600px) {
     body { display: flex; align-items: center; justify-content: center; background: #cfd8e8; }
     #root { flex: none; width: 390px; max-height: 844px; overflow: hidden; border-radius: 32px; }
   }
 `;
 
-/** Confines the app to a phone's size in a desktop browser window. */
-export function applyPhoneFrame(): void {
+/** Makes multiline fields grow as on a phone, and confines a desktop window to a phone's size. */
+export function applyPhoneStyles(): void {
   const style = document.createElement('style');
-  style.textContent = FRAME_CSS;
+  style.textContent = PHONE_CSS;
   document.head.append(style);
 }
