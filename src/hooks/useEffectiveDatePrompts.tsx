@@ -11,7 +11,7 @@ import {
 } from '../engine/datedChanges';
 import type { IsoDate } from '../engine/dates';
 import { getPeriodDates } from '../engine/paySchedule';
-import type { Job, TaxProfile, TaxTerms } from '../engine/records';
+import type { Job, JobTerms, TaxProfile, TaxTerms } from '../engine/records';
 import { listUnpaidPeriods } from '../engine/reports/periodEstimates';
 import { applyJobEdit, getChangedJobTerms } from '../forms/jobForm';
 import { applyTaxProfileEdit } from '../forms/taxProfileForm';
@@ -58,7 +58,10 @@ export function useEffectiveDatePrompts(correctionDate: IsoDate | undefined): Ef
       <EffectiveDateDialog
         icon={Number(hourlyRate) > Number(storedJob.hourlyRate) ? 'trending-up' : undefined}
         title={hourlyRate && `When does ${formatRate(hourlyRate)} start?`}
-        suggestion={findContextSuggestion(storedJob, today, correctionDate) ?? defaultSuggestion}
+        suggestion={
+          findContextSuggestion<JobTerms>(storedJob, changes, today, correctionDate) ??
+          defaultSuggestion
+        }
         isLikelyCorrection={isLikelyJobCorrection(changes)}
         describeEffect={(date) =>
           hourlyRate ? describeRateChangeEffect(storedJob, date) : describeChangeEffect(date)
@@ -88,7 +91,8 @@ export function useEffectiveDatePrompts(correctionDate: IsoDate | undefined): Ef
     const result = await openDialog<EffectiveDateResult>((closeDialog) => (
       <EffectiveDateDialog
         suggestion={
-          findContextSuggestion(storedProfile, today, correctionDate) ?? defaultSuggestion
+          findContextSuggestion<TaxTerms>(storedProfile, changes, today, correctionDate) ??
+          defaultSuggestion
         }
         isLikelyCorrection={isLikelyTaxCorrection(storedProfile, changes)}
         describeEffect={describeChangeEffect}

@@ -1,7 +1,7 @@
 import { useAppStore } from './useAppStore';
 import { useDialogs } from './useDialogs';
 import { LONG_SHIFT_MINUTES } from '../constants/limits';
-import { findFulfilledPlannedShift, findOverlappingShift } from '../engine/logging/overlap';
+import { listFulfilledPlans, findOverlappingShift } from '../engine/logging/overlap';
 import type { Shift } from '../engine/records';
 import { isPlanned } from '../engine/shifts';
 import { formatDate } from '../lib/dateFormat';
@@ -44,7 +44,11 @@ export function useShiftConfirmation(): ConfirmNewShifts {
       title: 'Is this the shift you planned?',
       message: describeExistingShifts(plannedShifts),
       options: [
-        { value: 'replace', label: 'Yes, replace the plan', description: 'The hours count once' },
+        {
+          value: 'replace',
+          label: 'Yes, replace the plan',
+          description: 'Keeps the plan’s pay and note',
+        },
         { value: 'keep', label: 'No, keep both' },
       ],
     });
@@ -65,9 +69,7 @@ export function useShiftConfirmation(): ConfirmNewShifts {
 
   return async (shifts) => {
     const storedShifts = selectShifts(store.getState());
-    const plannedShifts = shifts.flatMap(
-      (shift) => findFulfilledPlannedShift(shift, storedShifts) ?? []
-    );
+    const plannedShifts = shifts.flatMap((shift) => listFulfilledPlans(shift, storedShifts));
     const otherShifts = storedShifts.filter((shift) => !plannedShifts.includes(shift));
     const overlappingShifts = shifts.flatMap(
       (shift) => findOverlappingShift(shift, otherShifts) ?? []

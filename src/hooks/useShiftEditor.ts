@@ -16,7 +16,7 @@ import { createShiftForm, createTimeValues, type ShiftFormValues } from '../form
 import { getPrefilledTimes } from '../forms/shiftPrefill';
 import { formatCount } from '../lib/numberFormat';
 import { describeNewShift } from '../lib/shiftFormat';
-import { selectShifts, selectToday } from '../store/selectors/records';
+import { selectShifts, selectToday, selectWeekStart } from '../store/selectors/records';
 import { saveShifts, type ShiftChange } from '../store/thunks/shifts';
 
 interface ShiftEditor {
@@ -32,6 +32,7 @@ interface ShiftEditor {
 
 export function useShiftEditor(initialShift: Shift, isStored: boolean): ShiftEditor {
   const today = useAppSelector(selectToday);
+  const weekStart = useAppSelector(selectWeekStart);
   const sortedShifts = useAppSelector(selectShifts);
   const { runUndoableChange } = useShiftActions();
   const confirmNewShifts = useShiftConfirmation();
@@ -39,7 +40,9 @@ export function useShiftEditor(initialShift: Shift, isStored: boolean): ShiftEdi
   const [form] = useState(() => createShiftForm(initialShift));
 
   function listShiftsToSave(shift: Shift, rule: RepeatRule | null): Shift[] {
-    return rule ? expandRepeat({ draft: shift, isStored, rule, sortedShifts, today }) : [shift];
+    return rule
+      ? expandRepeat({ draft: shift, isStored, rule, sortedShifts, today, weekStart })
+      : [shift];
   }
 
   function describeSave({ added }: ShiftChange): { message: string } {

@@ -6,8 +6,8 @@ import { useLogWorkedShift } from './useLogWorkedShift';
 import { useSave } from './useSave';
 import { useServices } from './useServices';
 import { LONG_BREAK_MINUTES, LONG_SHIFT_MINUTES } from '../constants/limits';
-import { inheritHourlyPay } from '../engine/logging/inheritedPay';
-import { findFulfilledPlannedShift } from '../engine/logging/overlap';
+import { inferClockedPay } from '../engine/logging/inheritedPay';
+import { listFulfilledPlans } from '../engine/logging/overlap';
 import { recalculateDuration } from '../engine/logging/shiftCopies';
 import { convertToShift } from '../engine/logging/timeClock';
 import type { ActiveShift, Shift } from '../engine/records';
@@ -47,12 +47,14 @@ export function useTimeClock(): TimeClock {
   const activeJobs = useAppSelector(selectActiveJobs);
   const sortedShifts = useAppSelector(selectShifts);
   const { getTimestamp, playHaptic } = useServices();
-  const { requestConfirmation } = useDialogs();
+  const { closeAllOverlays, requestConfirmation } = useDialogs();
   const chooseByJob = useJobChoice();
   const logWorkedShift = useLogWorkedShift();
   const runSave = useSave();
 
   async function clockIn(): Promise<void> {
+    // The previous clock-out's Undo could not resume its clock once another one is running.
+    closeAllOverlays();
     const items = activeJobs.map((job) => ({ job }));
     const choice = await chooseByJob('Clock in at', items);
     if (choice && (await runSave(startActiveShift(choice.job.id))).isSaved) playHaptic('success');
@@ -71,7 +73,7 @@ export function useTimeClock(): TimeClock {
   }
 
   async function clockOut(activeShift: ActiveShift): Promise<void> {
-    const shift = inheritHourlyPay(convertToShift(activeShift, getTimestamp()), sortedShifts);
+    const shift = inferClockedPay(convertToShift(activeShift, getTimestamp()), sortedShifts);
     const warning = describeLikelyMistake(shift, activeShift.breakStartedAt !== null);
     if (warning) {
       // The editor's span is that of the displayed times, even when the clock ran for days.
@@ -85,8 +87,7 @@ export function useTimeClock(): TimeClock {
         'There’s less than a minute on the clock, so there’s nothing to log yet.'
       );
     } else {
-      const plannedShift = findFulfilledPlannedShift(shift, sortedShifts);
-      await logWorkedShift(saveShifts([shift], plannedShift ? [plannedShift] : []));
+      await logWorkedShift(saveShifts([shift], listFulfilledPlans(shift, sortedShifts)));
     }
   }
 

@@ -63,7 +63,7 @@ function describeFinding(finding: PayStubFinding, netDifference: Decimal): strin
     case 'hours':
       return describeHours(finding.minuteDifference, finding.explainsAll);
     case 'overtimeAtRegularRate':
-      return `Your overtime looks like it was paid at the regular rate: the ${formatMoney(finding.missingPremium)} that it adds is missing from gross pay.`;
+      return `Your overtime looks like it was paid at the regular rate: the ${formatMoney(finding.missingPremium)} that it adds is missing from gross pay.${finding.hoursDiffer ? ' The hours differ too.' : ''}`;
     case 'overtimeOrRate':
       return 'The hours match, but gross pay is lower. Some overtime may have been paid at the regular rate, so check the stub’s overtime hours, then its rate.';
     case 'rate': {

@@ -28,7 +28,8 @@ export function formatCompactShiftTitle(shift: Shift): string {
 
 export function describeNewShift(shift: Shift): string {
   const verb = isPlanned(shift) ? 'Planned' : 'Logged';
-  return `${verb} ${formatHours(getPaidMinutes(shift))} on ${formatDate(shift.date, 'weekdayMonthDay')}`;
+  const summary = `${verb} ${formatHours(getPaidMinutes(shift))} on ${formatDate(shift.date, 'weekdayMonthDay')}`;
+  return joinDetails(summary, describeShiftPay(shift));
 }
 
 /** Returns an empty string for a shift at the usual rate. Tips are not included. */

@@ -1,7 +1,7 @@
 import { advanceTime, renderApp } from '../support/appHarness';
 import { createJanuaryShifts, createShift } from '../support/factories';
 import { readStoredData } from '../support/fakeServices';
-import { expectText, pressControls } from '../support/interactions';
+import { expectText, pickValue, pressControls } from '../support/interactions';
 
 const PAST_PLANNED_WEEK = createJanuaryShifts([4, 5, 6, 7, 8], { status: 'planned' });
 const PLANNED_SERIES = createJanuaryShifts([14, 21, 28], {
@@ -145,4 +145,25 @@ test('a failed Undo can be tried again', async () => {
   jest.spyOn(services.storage, 'set').mockRejectedValueOnce(new Error('The test rejects set'));
   await pressControls('Undo', 'Undo');
   expect(readStoredData(services, 'shifts')).toEqual(PAST_PLANNED_WEEK);
+});
+
+test('a shift that replaces a plan keeps the pay and note of that plan', async () => {
+  const services = await renderApp({
+    shifts: createJanuaryShifts([13], { status: 'planned', bonus: '100', note: 'Inventory' }),
+  });
+  await pressControls('Add shift', 'Save shift', /^Yes, replace/);
+  expect(readStoredData(services, 'shifts')).toMatchObject([{ bonus: '100', note: 'Inventory' }]);
+});
+
+test('a shift that is moved and repeated gets a copy on its previous date', async () => {
+  const services = await renderApp({ shifts: createJanuaryShifts([25], { status: 'planned' }) });
+  await pressControls(/^Next paycheck/, /^Mon, Jan 25/);
+  await pickValue(/^Date,/, '2027-01-18');
+  await pressControls(/^Repeat/, 'Done', 'Save 4 shifts');
+  expect(listStoredValues(services, 'date')).toEqual([
+    '2027-01-18',
+    '2027-01-25',
+    '2027-02-01',
+    '2027-02-08',
+  ]);
 });

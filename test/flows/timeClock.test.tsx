@@ -138,3 +138,19 @@ test('a break that was never ended opens the editor', async () => {
   await pressControls('Clock out');
   expectText('Your break ran for 6 hours. Set how long it really was.');
 });
+
+test('a clocked shift replaces every plan that it overlaps', async () => {
+  const plans = [720, 900].map((startMinute) =>
+    createShift({
+      date: '2027-01-13',
+      startMinute,
+      endMinute: startMinute + 180,
+      durationMinutes: 180,
+      status: 'planned',
+    })
+  );
+  const services = await clockIn({ shifts: plans });
+  await suspendApp(6 * HOUR_MS);
+  await pressControls('Clock out');
+  expect(readStoredData(services, 'shifts')).toMatchObject([{ status: 'worked' }]);
+});

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../engine/dates';
-import { inheritHourlyPay } from '../../engine/logging/inheritedPay';
+import { inferClockedPay } from '../../engine/logging/inheritedPay';
 import { calculateShiftImpact } from '../../engine/logging/shiftImpact';
 import { convertToShift, getBreakMs, getPaidMs } from '../../engine/logging/timeClock';
 import type { PayCalculator } from '../../engine/payCalculator';
@@ -49,7 +49,7 @@ export function ActiveShiftCard({
   // The timer advances every second, but pay changes only with the minute.
   const currentMinuteStart = now - (now % MS_PER_MINUTE);
   const earnedGross = useMemo(() => {
-    const shift = inheritHourlyPay(
+    const shift = inferClockedPay(
       convertToShift(activeShift, currentMinuteStart),
       calculator.sortedShifts
     );
@@ -81,7 +81,7 @@ export function ActiveShiftCard({
         >
           {formatElapsedTime(getPaidMs(activeShift, now))}
         </AppText>
-        <View>
+        <View style={layoutStyles.trailing}>
           <AppText variant="title" color="success" align="right" isTabular>
             {formatMoney(earnedGross)}
           </AppText>

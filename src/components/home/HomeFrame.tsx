@@ -36,7 +36,7 @@ const useStyles = createThemedStyles((colors) => ({
   smallCircle: { right: -40, width: 150, height: 150 },
   overscrollBackground: {
     position: 'absolute',
-    top: '65%',
+    top: '75%',
     bottom: 0,
     left: 0,
     right: 0,

@@ -42,7 +42,7 @@ export function StateTableCard({ stateTable, year, today }: StateTableCardProps)
           {provisionalText}
         </AppText>
       )}
-      <AppText variant="secondary" selectable>
+      <AppText variant="caption" selectable>
         {edition ? `Source: ${edition.source}` : 'No state income tax on wages.'}
       </AppText>
       {stateTable.payrollTaxes.map(({ name, rate }) => (

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { AccessibilityInfo, Animated, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -23,6 +23,9 @@ const TIMEOUTS_MS = { plain: 4_000, withActions: 8_000, screenReader: 30_000 };
 /** Clears the tab bar with its raised button. */
 const BOTTOM_OFFSET = 96;
 
+/** At the default text size. With less room, the actions move below the message. */
+const MIN_MESSAGE_WIDTH = 120;
+
 export interface ToastOptions {
   message: string;
   type?: keyof typeof TOAST_ICONS;
@@ -42,6 +45,7 @@ export function Toast({
 }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const isError = type === 'error';
   // After a failure the form is still open, and the bottom position would cover it.
   const position = isError
@@ -78,7 +82,9 @@ export function Toast({
         { opacity },
       ]}
     >
-      <View style={[layoutStyles.row, styles.message]}>
+      <View
+        style={[layoutStyles.row, styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+      >
         <Icon name={TOAST_ICONS[type]} size={20} color={contentColor} />
         <AppText
           variant="secondary"
@@ -119,5 +125,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   error: { backgroundColor: colors.error },
   nonInteractive: { pointerEvents: 'none' },
-  message: { flexGrow: 1, flexBasis: 120, paddingVertical: 12 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
 }));

@@ -43,20 +43,23 @@ export function findOverlappingShift(
 }
 
 /**
- * Returns the planned shift that the worked `shift` most likely fulfills: one of the same job that
- * overlaps it, or that shares its date when either has no clock times.
+ * Returns the job's planned shifts that the worked `shift` most likely fulfills: all that overlap it,
+ * or else one that shares its date when either has no clock times.
  */
-export function findFulfilledPlannedShift(
-  shift: Shift,
-  sortedShifts: readonly Shift[]
-): Shift | undefined {
-  if (!isWorked(shift)) return undefined;
-  return listAdjacentShifts(shift, sortedShifts).find((other) => {
-    if (other.jobId !== shift.jobId || !isPlanned(other)) return false;
-    if (isPaidLeave(other) !== isPaidLeave(shift)) return false;
-    const haveTimes = shift.startMinute !== null && other.startMinute !== null;
-    return haveTimes ? haveOverlap(shift, other) : shift.date === other.date;
-  });
+export function listFulfilledPlans(shift: Shift, sortedShifts: readonly Shift[]): Shift[] {
+  if (!isWorked(shift)) return [];
+  const plans = listAdjacentShifts(shift, sortedShifts).filter(
+    (other) =>
+      other.jobId === shift.jobId && isPlanned(other) && isPaidLeave(other) === isPaidLeave(shift)
+  );
+  const overlappingPlans = plans.filter((plan) => haveOverlap(shift, plan));
+  if (overlappingPlans.length > 0) return overlappingPlans;
+  return plans
+    .filter(
+      (plan) =>
+        plan.date === shift.date && (plan.startMinute === null || shift.startMinute === null)
+    )
+    .slice(0, 1);
 }
 
 /** True when the job already has a shift at this time, other than a plan that `shift` fulfills. */

@@ -9,11 +9,17 @@ function repeatShift({ draft = {}, rule = {}, sortedShifts = [], isStored = fals
     sortedShifts,
     isStored,
     today: '2027-01-11',
+    weekStart: 0,
   });
 }
 
 test.each([
   ['every other week', { rule: { intervalWeeks: 2 } }, ['2027-01-11', '2027-01-25']],
+  [
+    'Monday and Friday every other week',
+    { rule: { weekdays: [1, 5], intervalWeeks: 2 } },
+    ['2027-01-11', '2027-01-15', '2027-01-25', '2027-01-29'],
+  ],
   [
     'a weekend every other week',
     { rule: { weekdays: [5, 6, 0], intervalWeeks: 2 } },

@@ -4,6 +4,7 @@ import {
   getStartOfWeek,
   getWeekday,
   listDates,
+  listWeekdays,
   type IsoDate,
 } from '../dates';
 import { isNonzero } from '../money';
@@ -24,25 +25,24 @@ interface RepeatInput {
   rule: RepeatRule;
   sortedShifts: readonly Shift[];
   today: IsoDate;
+  weekStart: number;
 }
 
-/** Returns the chosen weekday that follows the longest gap, so Friday to Sunday is one block. */
-function findBlockStartWeekday(weekdays: readonly number[]): number {
-  const sortedWeekdays = [...weekdays].sort();
-  const gaps = sortedWeekdays.map((weekday, index) =>
-    index === 0
-      ? weekday + DAYS_PER_WEEK - Math.max(...weekdays)
-      : weekday - sortedWeekdays[index - 1]
+/** Returns `weekStart`, moved back so that consecutive chosen days, such as a weekend, stay together. */
+function findBlockStartWeekday(weekdays: readonly number[], weekStart: number): number {
+  if (!weekdays.includes(weekStart)) return weekStart;
+  const lastFreeWeekday = listWeekdays(weekStart).findLast(
+    (weekday) => !weekdays.includes(weekday)
   );
-  return sortedWeekdays[gaps.indexOf(Math.max(...gaps))];
+  return lastFreeWeekday === undefined ? weekStart : (lastFreeWeekday + 1) % DAYS_PER_WEEK;
 }
 
-function listRepeatDates(startDate: IsoDate, rule: RepeatRule): IsoDate[] {
+function listRepeatDates(startDate: IsoDate, rule: RepeatRule, weekStart: number): IsoDate[] {
   const dates = listDates({ start: startDate, end: rule.endDate }).filter((date) =>
     rule.weekdays.includes(getWeekday(date))
   );
   if (dates.length === 0) return [];
-  const firstBlockStart = getStartOfWeek(dates[0], findBlockStartWeekday(rule.weekdays));
+  const firstBlockStart = getStartOfWeek(dates[0], findBlockStartWeekday(rule.weekdays, weekStart));
   return dates.filter((date) => {
     const weekIndex = Math.floor(countDaysBetween(firstBlockStart, date) / DAYS_PER_WEEK);
     return weekIndex % rule.intervalWeeks === 0;
@@ -58,9 +58,16 @@ function hasTipsOrBonus(shift: Shift): boolean {
  * Returns the shifts that saving `draft` with `rule` writes, in date order. Future ones are planned.
  * `draft` itself is subject to the rule like any copy, unless it is stored or has tips or a bonus.
  */
-export function expandRepeat({ draft, isStored, rule, sortedShifts, today }: RepeatInput): Shift[] {
+export function expandRepeat({
+  draft,
+  isStored,
+  rule,
+  sortedShifts,
+  today,
+  weekStart,
+}: RepeatInput): Shift[] {
   const seriesId = draft.seriesId ?? draft.id;
-  const occurrences = listRepeatDates(draft.date, rule).map((date): Shift => {
+  const occurrences = listRepeatDates(draft.date, rule, weekStart).map((date): Shift => {
     const status = date > today ? 'planned' : draft.status;
     return date === draft.date
       ? { ...draft, status, seriesId }

@@ -13,6 +13,7 @@ import { findOverlappingShift, getTimeSlotKey } from './overlap';
 import { copyShift } from './shiftCopies';
 
 const LOOKBACK_DAYS = 56;
+const LAST_NIGHT_GRACE_MINUTES = 4 * MINUTES_PER_HOUR;
 const MAX_USUAL_SHIFT_COUNT = 3;
 
 interface Candidate {
@@ -22,7 +23,7 @@ interface Candidate {
   latestDate: IsoDate;
 }
 
-/** Returns today, or yesterday for an overnight shift whose last end is nearer than its next start. */
+/** Returns today, or yesterday for an overnight shift that is still running or has just ended. */
 function getLoggingDate(
   { startMinute, endMinute }: Shift,
   { today, hourOfDay }: LocalHour
@@ -30,7 +31,9 @@ function getLoggingDate(
   if (startMinute === null || endMinute === null || !endsNextDay(startMinute, endMinute)) {
     return today;
   }
-  return hourOfDay * MINUTES_PER_HOUR < (endMinute + startMinute) / 2 ? addDays(today, -1) : today;
+  return hourOfDay * MINUTES_PER_HOUR < endMinute + LAST_NIGHT_GRACE_MINUTES
+    ? addDays(today, -1)
+    : today;
 }
 
 /** `slotShifts` share one time slot and are in date order. Returns null once `date` is logged. */

@@ -17,7 +17,7 @@ export type PayStubFinding =
   | { cause: 'match' | 'deductions' | 'grossUnknown' }
   | { cause: 'hours'; minuteDifference: number; explainsAll: boolean }
   | { cause: 'hoursUnknown'; equalsOvertimePremium: boolean }
-  | { cause: 'overtimeAtRegularRate'; missingPremium: Decimal }
+  | { cause: 'overtimeAtRegularRate'; missingPremium: Decimal; hoursDiffer: boolean }
   | { cause: 'overtimeOrRate' | 'otherEarnings' }
   | { cause: 'rate'; loggedRate: Decimal; impliedRate: Decimal };
 
@@ -56,15 +56,21 @@ function findSingleRate({ lines, gross, bonus, paycheckTips, cashTips }: Earning
   return rates.every((rate) => rate.equals(rates[0])) ? rates[0] : null;
 }
 
-/** Returns the pay for `minutes` at the period's lowest and highest rates. */
+/** Returns the least and the greatest pay that `minutes` can represent, with the sign of `minutes`. */
 function calculatePayBounds(
-  { lines }: Earnings,
+  { lines, paidMinutes }: Earnings,
   minutes: number
 ): { atLowestRate: Decimal; atHighestRate: Decimal } {
   const rates = lines.length > 0 ? lines.map(({ rate }) => rate) : [ZERO];
+  const lowestRate = Decimal.min(...rates);
+  const atHighestRate = calculateHourlyPay(Decimal.max(...rates), minutes);
+  // Missing hours cannot cost so much that the remaining ones fall below the lowest rate.
+  const largestLoss = calculateHourlyPay(lowestRate, paidMinutes + minutes).minus(
+    sumAmounts(lines.map(({ amount }) => amount))
+  );
   return {
-    atLowestRate: calculateHourlyPay(Decimal.min(...rates), minutes),
-    atHighestRate: calculateHourlyPay(Decimal.max(...rates), minutes),
+    atLowestRate: calculateHourlyPay(lowestRate, minutes),
+    atHighestRate: Decimal.max(atHighestRate, largestLoss),
   };
 }
 
@@ -101,7 +107,7 @@ function findCauseOfGrossDifference(
 
   const unexplainedGross = gross.minus(atLowestRate);
   if (isWithinTolerance(unexplainedGross.plus(premium))) {
-    return { cause: 'overtimeAtRegularRate', missingPremium: premium };
+    return { cause: 'overtimeAtRegularRate', missingPremium: premium, hoursDiffer };
   }
   if (hoursDiffer) return { cause: 'hours', minuteDifference: minutes, explainsAll: false };
   if (isBetween(unexplainedGross, premium.negated(), ZERO)) return { cause: 'overtimeOrRate' };

@@ -70,3 +70,8 @@ test('several stubs of one period are compared as their total', () => {
   const stubs = [createPayStub({ net: '100' }), createPayStub({ net: '47.76' })];
   expect(checkPayStubs(calculatePeriods({ shifts: [{}] })[0], stubs).finding.cause).toBe('match');
 });
+
+test('missing hours do not explain a gross below the regular rate for the rest', () => {
+  const { finding } = checkStub({ net: '450', gross: '510', paidMinutes: 1800 }, OVERTIME_WEEK);
+  expect(finding).toMatchObject({ cause: 'hours', explainsAll: false });
+});

@@ -50,11 +50,15 @@ export function checkPayStubs(period: PayPeriod, stubs: readonly PayStub[]): Pay
   if (isWithinTolerance(differences.net) && isNonzero(period.net)) {
     return { totals, differences, finding: { cause: 'match' }, hasDifferentDeductions: false };
   }
+  // Cash tips raise gross but lower net, so with them the two differences need not agree.
+  const hasCashTips = !period.earnings.cashTips.isZero();
   return {
     totals,
     differences,
     finding: findCause(period.earnings, differences),
     hasDifferentDeductions:
-      differences.gross !== null && !isBetween(differences.net, ZERO, differences.gross),
+      differences.gross !== null &&
+      !hasCashTips &&
+      !isBetween(differences.net, ZERO, differences.gross),
   };
 }

@@ -1,3 +1,4 @@
+import { inheritFromPlan } from '../../engine/logging/inheritedPay';
 import { filterUnrecordedCopies, UNSAVED_SHIFT_ID } from '../../engine/logging/shiftCopies';
 import type { ActiveShift, Shift } from '../../engine/records';
 import { compareShifts, isPlanned } from '../../engine/shifts';
@@ -32,16 +33,15 @@ async function writeChange(context: QueuedTaskContext, change: ShiftChange): Pro
 }
 
 /** Drops the copies that are already recorded, so that a double tap adds them once. */
-function assignIdsToCopies(
-  { services, getData }: QueuedTaskContext,
-  shifts: readonly Shift[]
-): Shift[] {
+function assignIdsToCopies(context: QueuedTaskContext, shifts: readonly Shift[]): Shift[] {
+  const identifiedShifts = shifts.filter(({ id }) => id !== UNSAVED_SHIFT_ID);
   const copies = filterUnrecordedCopies(
     shifts.filter(({ id }) => id === UNSAVED_SHIFT_ID),
-    getData().shifts
+    listRemainingShifts(context, identifiedShifts)
   );
+  const { services } = context;
   return [
-    ...shifts.filter(({ id }) => id !== UNSAVED_SHIFT_ID),
+    ...identifiedShifts,
     ...copies.map((copy) => ({
       ...copy,
       id: services.generateId(),
@@ -50,17 +50,18 @@ function assignIdsToCopies(
   ];
 }
 
-/** Inserts or updates `shifts` by ID and deletes `replacedShifts`, in one write. */
+/** Inserts or updates `shifts` by ID and deletes the plans that they fulfill, in one write. */
 export function saveShifts(
   shifts: readonly Shift[],
-  replacedShifts: readonly Shift[] = []
+  fulfilledPlans: readonly Shift[] = []
 ): AppThunk<ShiftChange> {
   return createQueuedThunk(async (context) => {
     const updatedAt = context.services.getTimestamp();
+    const sortedPlans = [...fulfilledPlans].sort(compareShifts);
     const added = assignIdsToCopies(context, shifts).map((shift) =>
-      omitDefaultShiftPay({ ...shift, updatedAt })
+      omitDefaultShiftPay({ ...inheritFromPlan(shift, sortedPlans), updatedAt })
     );
-    const removed = findStoredShifts(context, [...added, ...replacedShifts]);
+    const removed = findStoredShifts(context, [...added, ...fulfilledPlans]);
     const change = await writeChange(context, { removed, added });
 
     const { activeShift } = context.getData().settings;
