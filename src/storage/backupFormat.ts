@@ -1,6 +1,6 @@
 import { EMPTY_APP_DATA, type AppData, type LockType } from './appData';
 import { decodeCollection, encodeCollection } from './collectionCodecs';
-import { NewerVersionError } from './errors';
+import { assertNotNewerVersion } from './errors';
 import { isObject, parseJson } from './guards';
 import type { CollectionKey } from './keys';
 import { isIsoDate, type IsoDate } from '../engine/dates';
@@ -58,9 +58,7 @@ export function parseBackup(fileText: string): Backup {
     throw new InvalidBackupError(text.includes(BACKUP_FORMAT) ? 'malformed' : 'foreign');
   }
   const { version, date, settings } = file;
-  if (typeof version === 'number' && version > BACKUP_VERSION) {
-    throw new NewerVersionError('backup', version, BACKUP_VERSION);
-  }
+  assertNotNewerVersion('backup', version, BACKUP_VERSION);
   if (version !== BACKUP_VERSION || !isIsoDate(date) || !isObject(settings)) {
     throw new InvalidBackupError('malformed');
   }

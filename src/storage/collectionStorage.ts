@@ -1,6 +1,6 @@
 import type { AppData } from './appData';
 import { decodeCollection, encodeCollection, type DecodeResult } from './collectionCodecs';
-import { NewerVersionError, ValueTooLargeError } from './errors';
+import { assertByteLimit, assertNotNewerVersion } from './errors';
 import { isObject, parseJson } from './guards';
 import { COLLECTION_KEYS, getCorruptCopyKeys, STORAGE_KEYS, type CollectionKey } from './keys';
 import type { KeyValueStore } from './keyValueStore';
@@ -12,10 +12,6 @@ const MAX_COLLECTION_BYTES = 1_900_000;
 
 /** A restore stores all records under one key, so their total must fit the cursor window too. */
 const MAX_RECORD_BYTES = 2_000_000;
-
-function assertByteLimit(source: string, byteCount: number, maxByteCount: number): void {
-  if (byteCount > maxByteCount) throw new ValueTooLargeError(source, byteCount, maxByteCount);
-}
 
 /** Returns the text of each key. Throws `ValueTooLargeError` when `data` exceeds either limit. */
 export function serializeAppData(data: AppData): Record<CollectionKey, string> {
@@ -41,9 +37,7 @@ export function parseCollection<Key extends CollectionKey>(
 ): DecodeResult<AppData[Key]> {
   const envelope = parseJson(text);
   const { version, data } = isObject(envelope) ? envelope : { version: null, data: null };
-  if (typeof version === 'number' && version > STORAGE_VERSION) {
-    throw new NewerVersionError(key, version, STORAGE_VERSION);
-  }
+  assertNotNewerVersion(key, version, STORAGE_VERSION);
   return decodeCollection(key, version === STORAGE_VERSION ? data : null);
 }
 

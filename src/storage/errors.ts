@@ -9,3 +9,17 @@ export class ValueTooLargeError extends Error {
     super(`${source} is ${byteCount} bytes; the limit is ${maxByteCount} bytes`);
   }
 }
+
+export function assertNotNewerVersion(
+  source: string,
+  version: unknown,
+  supportedVersion: number
+): void {
+  if (typeof version === 'number' && version > supportedVersion) {
+    throw new NewerVersionError(source, version, supportedVersion);
+  }
+}
+
+export function assertByteLimit(source: string, byteCount: number, maxByteCount: number): void {
+  if (byteCount > maxByteCount) throw new ValueTooLargeError(source, byteCount, maxByteCount);
+}

@@ -11,7 +11,7 @@ import {
   type Backup,
 } from '../../storage/backupFormat';
 import { serializeAppData } from '../../storage/collectionStorage';
-import { ValueTooLargeError } from '../../storage/errors';
+import { assertByteLimit } from '../../storage/errors';
 import { commitRestore } from '../../storage/pendingRestore';
 import { replaceCollections } from '../dataSlice';
 import { updateRuntime } from '../runtimeSlice';
@@ -31,9 +31,7 @@ export function saveBackupFile(directory: PickedDirectory): AppThunk {
 }
 
 async function readRestorableBackup(file: PickedFile): Promise<Backup> {
-  if (file.byteCount > MAX_BACKUP_FILE_BYTES) {
-    throw new ValueTooLargeError('backup file', file.byteCount, MAX_BACKUP_FILE_BYTES);
-  }
+  assertByteLimit('backup file', file.byteCount, MAX_BACKUP_FILE_BYTES);
   const backup = parseBackup(await file.readText());
   // Throws when the records exceed the storage limits.
   serializeAppData(backup.data);
