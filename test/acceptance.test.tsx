@@ -1,6 +1,7 @@
 import { advanceTime, renderApp, renderFreshInstall, restartApp } from './support/appHarness';
-import { createJob, createShift } from './support/factories';
+import { createJob, createShift, createTwoJobs } from './support/factories';
 import {
+  enterFiveWrongPins,
   enterPin,
   enterShift,
   expectLabels,
@@ -134,7 +135,7 @@ test('8. a 5% state override withholds $50.00 from $1,000', async () => {
 describe('9. History', () => {
   beforeEach(async () => {
     await renderApp({
-      jobs: [createJob(), createJob({ id: 'job-2', name: 'Bakery' })],
+      jobs: createTwoJobs(),
       shifts: [
         createShift({ date: '2026-12-28' }),
         createShift({ date: '2027-01-11' }),
@@ -165,7 +166,7 @@ describe('10. five wrong PINs', () => {
     await enterPin('2468', 'Continue');
     await enterPin('2468', 'Set PIN');
     await restartApp(services);
-    for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) await enterPin('0000');
+    await enterFiveWrongPins();
   });
 
   test('keep input disabled for 29 seconds', async () => {

@@ -4,20 +4,12 @@ import { calculatePayPeriods } from './payPeriods';
 import paycheckExamples from '../../test/fixtures/paychecks.json';
 import { payInputArbitrary } from '../../test/support/arbitraries';
 import { createJanuaryShifts } from '../../test/support/factories';
-import { calculatePeriods, convertToCents, sumNumbers } from '../../test/support/payCalculation';
-
-const DEDUCTION_FIELDS = [
-  'socialSecurity',
-  'medicare',
-  'healthDeduction',
-  'preTax',
-  'retirementDeduction',
-  'federal',
-  'state',
-  'localTax',
-  'statePayrollTax',
-  'afterTaxDeduction',
-];
+import {
+  calculatePeriods,
+  convertToCents,
+  DEDUCTION_FIELDS,
+  sumNumbers,
+} from '../../test/support/payCalculation';
 
 function assertForEveryPeriod(assertPeriod) {
   fc.assert(

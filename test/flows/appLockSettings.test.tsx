@@ -6,6 +6,7 @@ import {
 } from '../support/appHarness';
 import { computeSha256, rejectCalls, TEST_PIN } from '../support/fakeServices';
 import {
+  enterFiveWrongPins,
   enterPin,
   expectLabels,
   expectText,
@@ -103,7 +104,7 @@ describe('with a PIN', () => {
 
   test('wrong entries count toward the lockout of the Lock screen', async () => {
     await pressControls('Turn off app lock');
-    for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) await enterPin('9999', 'Continue');
+    await enterFiveWrongPins('Continue');
     await restartApp(services);
     expectText('Too many tries. Try again in 0:30.');
   });

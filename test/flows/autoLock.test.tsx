@@ -13,6 +13,7 @@ import {
 import { createShift } from '../support/factories';
 import { rejectCalls, TEST_PIN } from '../support/fakeServices';
 import {
+  confirmErase,
   enterPin,
   expectLabels,
   expectNoText,
@@ -117,8 +118,7 @@ describe('a file picker that outlasts the auto-lock timeout', () => {
   test('writes no file after an erase', async () => {
     const files = await pickBackupDirectoryAfterAnHour();
     await pressControls('Forgot your PIN?', 'Erase all data');
-    await fillFields({ 'Type ERASE to confirm': 'ERASE' });
-    await pressControls('Erase');
+    await confirmErase();
     expect(files.savedFiles).toEqual([]);
   });
 

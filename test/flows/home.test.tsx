@@ -1,5 +1,5 @@
 import { advanceTime, renderApp } from '../support/appHarness';
-import { createJanuaryShifts, createJob, createShift } from '../support/factories';
+import { createJanuaryShifts, createJob, createShift, createTwoJobs } from '../support/factories';
 import {
   expectLabels,
   expectText,
@@ -7,8 +7,6 @@ import {
   listControlLabels,
   pressControls,
 } from '../support/interactions';
-
-const TWO_JOBS = [createJob(), createJob({ id: 'job-2', name: 'Bakery' })];
 
 function getNextPaycheck() {
   return getControl(/^Next paycheck/);
@@ -31,7 +29,10 @@ describe('the next paycheck', () => {
   });
 
   test('sums the jobs that pay on the same day', async () => {
-    await renderApp({ jobs: TWO_JOBS, shifts: [createShift(), createShift({ jobId: 'job-2' })] });
+    await renderApp({
+      jobs: createTwoJobs(),
+      shifts: [createShift(), createShift({ jobId: 'job-2' })],
+    });
     expect(getNextPaycheck()).toHaveTextContent(/\$295\.52.*Example job and Bakery/);
   });
 
@@ -48,7 +49,7 @@ describe('the next paycheck', () => {
 
 test('the combined total adds the current period of each job', async () => {
   await renderApp({
-    jobs: TWO_JOBS,
+    jobs: createTwoJobs(),
     shifts: [createShift(), createShift({ jobId: 'job-2', durationMinutes: 240 })],
   });
   expectLabels('Worked, 12 h', 'Gross, $240.00', 'Take-home, $221.64');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressSystemBack, renderApp } from '../support/appHarness';
-import { createJob, createShift } from '../support/factories';
+import { createShift, createTwoJobs } from '../support/factories';
 import { readStoredData, rejectCalls } from '../support/fakeServices';
 import {
   doublePressControl,
@@ -150,7 +150,7 @@ describe('an archived job', () => {
   let services;
   beforeEach(async () => {
     services = await renderApp({
-      jobs: [createJob(), createJob({ id: 'job-2', name: 'Bakery' })],
+      jobs: createTwoJobs(),
       shifts: [createShift({ date: '2026-12-14' })],
     });
     await pressControls('Jobs', /^Example job/, 'Archive job');

@@ -11,6 +11,8 @@ import {
 import { createShift } from '../support/factories';
 import { rejectCalls, TEST_PIN } from '../support/fakeServices';
 import {
+  confirmErase,
+  enterFiveWrongPins,
   enterPin,
   expectLabels,
   expectText,
@@ -72,7 +74,7 @@ describe('at launch', () => {
 
   test('a lockout countdown continues after a restart', async () => {
     const services = await renderAppWithServices(createServices());
-    for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) await enterPin('9999');
+    await enterFiveWrongPins();
     await advanceTime(10_000);
     await restartApp(services);
     await advanceTime(2_000);
@@ -99,8 +101,7 @@ describe('a forgotten PIN', () => {
   });
 
   test('erasing opens Onboarding', async () => {
-    await fillFields({ 'Type ERASE to confirm': 'ERASE' });
-    await pressControls('Erase');
+    await confirmErase();
     expectText('Step 1 of 2');
   });
 });

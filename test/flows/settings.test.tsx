@@ -1,7 +1,7 @@
 import { renderApp } from '../support/appHarness';
 import { createTaxProfile } from '../support/factories';
 import { readStoredData, rejectCalls } from '../support/fakeServices';
-import { expectText, fillFields, pressControls } from '../support/interactions';
+import { confirmErase, expectText, pressControls } from '../support/interactions';
 
 test('the week start is stored', async () => {
   const services = await renderApp();
@@ -24,8 +24,7 @@ test.each([
 describe('"Erase all data"', () => {
   async function eraseAllData() {
     await pressControls('Settings', 'Erase all data');
-    await fillFields({ 'Type ERASE to confirm': 'ERASE' });
-    await pressControls('Erase');
+    await confirmErase();
   }
 
   test('removes every key', async () => {

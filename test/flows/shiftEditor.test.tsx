@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, restartApp } from '../support/appHarness';
-import { createJanuaryShifts, createJob, createShift } from '../support/factories';
+import { createJanuaryShifts, createJob, createShift, createTwoJobs } from '../support/factories';
 import { readStoredData, rejectCalls } from '../support/fakeServices';
 import {
   doublePressControl,
@@ -83,7 +83,7 @@ describe('a new shift', () => {
 describe('choosing another job', () => {
   beforeEach(() =>
     openNewShift({
-      jobs: [createJob(), createJob({ id: 'job-2', name: 'Bakery' })],
+      jobs: createTwoJobs(),
       shifts: [
         createShift({ jobId: 'job-2', date: '2027-01-09', startMinute: 300, endMinute: 780 }),
         createShift(MORNING_TIMES),

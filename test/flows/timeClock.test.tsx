@@ -1,5 +1,5 @@
 import { renderApp, restartApp, suspendApp } from '../support/appHarness';
-import { createJob, createShift } from '../support/factories';
+import { createJob, createShift, createTwoJobs } from '../support/factories';
 import { readStoredData } from '../support/fakeServices';
 import { expectText, getControl, pickValue, pressControls } from '../support/interactions';
 
@@ -29,7 +29,7 @@ test('with one job, two taps log a clocked shift', async () => {
 
 test('with two jobs, clocking in asks which one', async () => {
   const services = await clockIn({
-    jobs: [createJob(), createJob({ id: 'job-2', name: 'Bakery' })],
+    jobs: createTwoJobs(),
   });
   await pressControls('Bakery');
   expect(readStoredData(services, 'settings').activeShift.jobId).toBe('job-2');

@@ -19,6 +19,10 @@ export function createJob(overrides = {}) {
   return { id, name, color, archived, createdAt, updatedAt, ...expandVersions(terms) };
 }
 
+export function createTwoJobs() {
+  return [createJob(), createJob({ id: 'job-2', name: 'Bakery' })];
+}
+
 export function createTaxProfile(overrides = {}) {
   return expandVersions({ ...defaults.taxProfile, ...overrides });
 }

@@ -75,6 +75,15 @@ export function enterPin(pin, submitLabel = 'Unlock') {
   return pressControls(...pin, submitLabel);
 }
 
+export async function enterFiveWrongPins(submitLabel) {
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) await enterPin('9999', submitLabel);
+}
+
+export async function confirmErase() {
+  await fillFields({ 'Type ERASE to confirm': 'ERASE' });
+  await pressControls('Erase');
+}
+
 export function expectText(text) {
   expect(screen.getByText(text)).toBeOnTheScreen();
 }

@@ -3,6 +3,20 @@ import { createPayCalculator } from '../../src/engine/payCalculator';
 import { calculatePayPeriods } from '../../src/engine/payPeriods';
 import { compareShifts } from '../../src/engine/shifts';
 
+/** Not imported from the engine, because expected values must not come from the code under test. */
+export const DEDUCTION_FIELDS = [
+  'federal',
+  'state',
+  'localTax',
+  'socialSecurity',
+  'medicare',
+  'statePayrollTax',
+  'preTax',
+  'healthDeduction',
+  'retirementDeduction',
+  'afterTaxDeduction',
+];
+
 /** `job`, `taxProfile` and each shift list only the fields that differ from the factory defaults. */
 export function calculatePeriods({
   job = {},

@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 
 import { payInputArbitrary } from '../../../test/support/arbitraries';
-import { convertToCents, createCalculator, sumNumbers } from '../../../test/support/payCalculation';
+import {
+  convertToCents,
+  createCalculator,
+  DEDUCTION_FIELDS,
+  sumNumbers,
+} from '../../../test/support/payCalculation';
 import { getMonthRange } from '../dates';
 import { calculatePayPeriods } from '../payPeriods';
 import { calculateMonthlyNet } from './monthTotals';
@@ -31,18 +36,7 @@ test.each(['gross', 'net'])('the %s of a year is the sum of its paychecks', (fie
 });
 
 test('each deduction of a year is the sum of its paychecks', () => {
-  const typeArbitrary = fc.constantFrom(
-    'federal',
-    'state',
-    'localTax',
-    'socialSecurity',
-    'medicare',
-    'statePayrollTax',
-    'preTax',
-    'healthDeduction',
-    'retirementDeduction',
-    'afterTaxDeduction'
-  );
+  const typeArbitrary = fc.constantFrom(...DEDUCTION_FIELDS);
   fc.assert(
     fc.property(jobInputsArbitrary, typeArbitrary, (inputs, type) => {
       const totals = summarizeYear(inputs.map(createCalculator), 2027).deductions.filter(
