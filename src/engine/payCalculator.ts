@@ -87,13 +87,9 @@ export function createPayCalculator(input: PayCalculatorInput): PayCalculator {
     return getShifts(expandToWorkweeks(job, range, weekStart));
   }
 
-  function isAffectedByPlannedShifts(range: DateRange): boolean {
-    return getWorkweekShifts(range).some(isPlanned);
-  }
-
   const getEarnings = memoizeByRangeAndOptions((range: DateRange, includesPlanned): Earnings => {
     const shifts = getWorkweekShifts(range);
-    if (includesPlanned && !isAffectedByPlannedShifts(range)) {
+    if (includesPlanned && !shifts.some(isPlanned)) {
       return getEarnings(range, WORKED_ONLY);
     }
     const workweekShifts = includesPlanned ? shifts : shifts.filter(isWorked);
@@ -115,10 +111,10 @@ export function createPayCalculator(input: PayCalculatorInput): PayCalculator {
 
   const getPayPeriod = memoizeByRangeAndOptions(
     (dates: PeriodDates, includesPlanned): PayPeriod => {
-      const earnings = getEarnings(dates, { includesPlanned });
-      if (includesPlanned && !isAffectedByPlannedShifts(dates)) {
+      if (includesPlanned && !getWorkweekShifts(dates).some(isPlanned)) {
         return { ...getPayPeriod(dates, WORKED_ONLY), includesPlanned };
       }
+      const earnings = getEarnings(dates, { includesPlanned });
       const yearToDateWages = getYearToDateWages(dates);
       return calculatePayPeriod({
         job,

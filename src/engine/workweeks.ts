@@ -34,7 +34,7 @@ export function groupByWorkweek(
   for (const shift of sortedShifts) {
     const firstWeekday = getFirstWeekday(job, shift.date, weekStart);
     if (!openWorkweek || shift.date > openWorkweek.end || firstWeekday !== openFirstWeekday) {
-      openWorkweek = { ...getWorkweekRange(job, shift.date, weekStart), shifts: [] };
+      openWorkweek = { ...getWeekRange(shift.date, firstWeekday), shifts: [] };
       openFirstWeekday = firstWeekday;
       workweeks.push(openWorkweek);
     }
