@@ -23,6 +23,8 @@ interface ShiftEditor {
   formik: FormikProps<ShiftFormValues>;
   /** The shift that the current values describe. It is meaningful only while the form is valid. */
   draft: Shift;
+  /** `draft`, or the shifts that its repeat rule gives. */
+  shiftsToSave: Shift[];
   /** The differential of similar recent shifts; `"0"` for a stored shift. */
   suggestedDifferential: DecimalString;
   listRepeatedShifts(rule: RepeatRule): Shift[];
@@ -84,6 +86,7 @@ export function useShiftEditor(initialShift: Shift, isStored: boolean): ShiftEdi
   return {
     formik,
     draft,
+    shiftsToSave: listShiftsToSave(draft, formik.values.repeatRule),
     suggestedDifferential: isStored ? '0' : findUsualDifferential(draft, sortedShifts),
     listRepeatedShifts: (rule) => listShiftsToSave(draft, rule),
     changeJob,

@@ -50,9 +50,16 @@ function describeBlockedSave(errors: FormikErrors<ShiftFormValues>, shiftCount: 
 export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactElement {
   const { mode, initialShift, warning } = route.params;
   const isStored = mode === 'edit';
-  const { formik, draft, suggestedDifferential, listRepeatedShifts, changeJob, deleteAndClose } =
-    useShiftEditor(initialShift, isStored);
-  const { jobId, status, repeatRule } = formik.values;
+  const {
+    formik,
+    draft,
+    shiftsToSave,
+    suggestedDifferential,
+    listRepeatedShifts,
+    changeJob,
+    deleteAndClose,
+  } = useShiftEditor(initialShift, isStored);
+  const { jobId, status } = formik.values;
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
   const jobs = useAppSelector(selectJobs).filter(
@@ -60,8 +67,7 @@ export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactE
   );
   const calculator = useAppSelector((state) => selectCalculator(state, jobId));
 
-  const shifts = repeatRule ? listRepeatedShifts(repeatRule) : [draft];
-  const shiftCount = shifts.length;
+  const shiftCount = shiftsToSave.length;
   const canSave = formik.isValid && hasValidPaidMinutes(draft) && shiftCount > 0;
   const deleteButton = isStored && (
     <IconButton
@@ -80,7 +86,7 @@ export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactE
           {calculator && canSave ? (
             <ShiftImpactSummary
               paidMinutes={getPaidMinutes(draft)}
-              impact={calculateShiftImpact(calculator, shifts[0])}
+              impact={calculateShiftImpact(calculator, shiftsToSave[0])}
               isRepeating={shiftCount > 1}
             />
           ) : (
