@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { padToTwoDigits } from './numberFormat';
 import { joinDetails } from './text';
 import {
   countDaysBetween,
@@ -28,14 +29,17 @@ const DATE_PATTERNS = {
   monthYear: 'MMMM yyyy',
 };
 
+function formatYearSuffix(date: IsoDate, today: IsoDate | undefined): string {
+  return today && getYear(today) !== getYear(date) ? `, ${getYear(date)}` : '';
+}
+
 /** With `today`, appends the year to a date in another year. */
 export function formatDate(
   date: IsoDate,
   style: keyof typeof DATE_PATTERNS,
   today?: IsoDate
 ): string {
-  const text = format(createLocalInstant(date), DATE_PATTERNS[style]);
-  return today && getYear(today) !== getYear(date) ? `${text}, ${getYear(date)}` : text;
+  return format(createLocalInstant(date), DATE_PATTERNS[style]) + formatYearSuffix(date, today);
 }
 
 /** With `today`, appends the year to a range that ends in another year. */
@@ -44,8 +48,7 @@ export function formatDateRange({ start, end }: DateRange, today?: IsoDate): str
   const endText = isInRange(end, getMonthRange(start))
     ? getDayOfMonth(end)
     : formatDate(end, 'monthDay');
-  const yearSuffix = today && getYear(today) !== getYear(end) ? `, ${getYear(end)}` : '';
-  return `${formatDate(start, 'monthDay')} – ${endText}${yearSuffix}`;
+  return `${formatDate(start, 'monthDay')} – ${endText}${formatYearSuffix(end, today)}`;
 }
 
 const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {
@@ -73,7 +76,7 @@ export function getMeridiem(minuteOfDay: number): 'AM' | 'PM' {
 /** Formats as `h:mm` on a 12-hour clock. */
 export function formatClockDigits(minuteOfDay: number): string {
   const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR) % 12 || 12;
-  return `${hour}:${String(minuteOfDay % MINUTES_PER_HOUR).padStart(2, '0')}`;
+  return `${hour}:${padToTwoDigits(minuteOfDay % MINUTES_PER_HOUR)}`;
 }
 
 export function formatTime(minuteOfDay: number): string {

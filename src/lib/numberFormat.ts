@@ -63,7 +63,7 @@ export function formatCount(count: number, noun: string): string {
   return `${groupThousands(String(count))} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-function padToTwoDigits(value: number): string {
+export function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 

@@ -29,6 +29,11 @@ function formatValidity(versions: readonly Version<unknown>[], index: number): s
   return `Until ${formatDate(addDays(nextStartDate, -1), 'monthDayYear')}`;
 }
 
+/** Returns the index of the version that takes over the dates of `index` when it is removed. */
+function getNeighborIndex(index: number): number {
+  return index === 0 ? 1 : index - 1;
+}
+
 /** Lists the versions newest first. Renders nothing for a record that has only one. */
 export function VersionList<Terms>({
   versions,
@@ -41,7 +46,7 @@ export function VersionList<Terms>({
   if (versions.length < 2) return null;
 
   function describeDifferences(index: number): string {
-    const neighborTexts = describeTerms(versions[index === 0 ? 1 : index - 1].terms);
+    const neighborTexts = describeTerms(versions[getNeighborIndex(index)].terms);
     const { terms } = versions[index];
     const differingTexts = describeTerms(terms).filter((text) => !neighborTexts.includes(text));
     return joinDetails(summarizeTerms(terms), ...differingTexts);
@@ -55,7 +60,7 @@ export function VersionList<Terms>({
       title: startDate
         ? `Remove the ${formatDate(startDate, 'monthDay', today)} change?`
         : 'Remove the earliest details?',
-      message: `Paychecks ${startDate ? 'from that date' : 'in those dates'} will be worked out again with: ${describeDifferences(index === 0 ? 1 : index - 1)}.`,
+      message: `Paychecks ${startDate ? 'from that date' : 'in those dates'} will be worked out again with: ${describeDifferences(getNeighborIndex(index))}.`,
       confirmLabel: 'Remove',
     });
     if (isConfirmed) onRemove(index);
