@@ -111,8 +111,5 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: TEXT_VARIANTS.body.fontFamily,
     fontSize: TEXT_VARIANTS.body.fontSize,
     color: colors.text,
-    // The box's border indicates focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));
