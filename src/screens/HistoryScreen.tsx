@@ -25,7 +25,7 @@ export function HistoryScreen(): ReactElement {
       <TabScreen title="History">
         {filterChips}
         <EmptyState
-          picture={<PaycheckIllustration icon="receipt-text-outline" />}
+          image={<PaycheckIllustration icon="receipt-text-outline" />}
           title="No pay periods yet — log a shift."
           message="Each paycheck will be listed here with its hours and take-home."
         >

@@ -40,7 +40,7 @@ export function JobsScreen(): ReactElement {
     >
       {jobs.length === 0 && (
         <EmptyState
-          picture={<PaycheckIllustration icon="briefcase-outline" />}
+          image={<PaycheckIllustration icon="briefcase-outline" />}
           title="No jobs yet"
           message="Add each job with its own rate and payday, and see them all in one place."
         >

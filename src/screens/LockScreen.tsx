@@ -39,7 +39,7 @@ export function LockScreen(): ReactElement | null {
   if (lock.status !== 'enabled') {
     return (
       <Screen>
-        <EmptyState picture="lock-alert-outline" tone="warning" {...FAILURE_CONTENT[lock.status]}>
+        <EmptyState image="lock-alert-outline" tone="warning" {...FAILURE_CONTENT[lock.status]}>
           <Button variant="destructive" label="Erase all data" onPress={startErase} />
         </EmptyState>
       </Screen>

@@ -51,7 +51,7 @@ export function PeriodDetailScreen({
     return (
       <Screen header={<ScreenHeader title="Pay period" />}>
         <EmptyState
-          picture="briefcase-remove-outline"
+          image="briefcase-remove-outline"
           title="This job was deleted"
           message="Its pay periods were deleted with it."
         >
@@ -122,7 +122,7 @@ export function PeriodDetailScreen({
       />
       {shifts.length === 0 ? (
         <EmptyState
-          picture="calendar-blank-outline"
+          image="calendar-blank-outline"
           title="No shifts in this period"
           message="Add one to see its gross pay, taxes and take-home."
         >

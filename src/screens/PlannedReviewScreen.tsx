@@ -82,7 +82,7 @@ export function PlannedReviewScreen(): ReactElement {
         }
         ListEmptyComponent={
           <EmptyState
-            picture="check-all"
+            image="check-all"
             tone="success"
             title="You’re all caught up"
             message="No past shift is still marked as planned."

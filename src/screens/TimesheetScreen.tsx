@@ -39,7 +39,7 @@ export function TimesheetScreen(): ReactElement {
       {filterChips}
       {shiftCount + paycheckCount === 0 ? (
         <EmptyState
-          picture="file-delimited-outline"
+          image="file-delimited-outline"
           title={`No shifts in ${year}`}
           message="Use the arrows above to pick a year that has shifts."
         />

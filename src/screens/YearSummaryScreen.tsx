@@ -45,7 +45,7 @@ export function YearSummaryScreen({ route }: ScreenProps<'YearSummary'>): ReactE
       {filterChips}
       {total.paycheckCount === 0 ? (
         <EmptyState
-          picture={<PaycheckIllustration icon="chart-bar" />}
+          image={<PaycheckIllustration icon="chart-bar" />}
           title={`No paychecks in ${year}`}
           message="Totals appear once a worked shift has its payday in this year."
         />

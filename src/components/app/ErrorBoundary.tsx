@@ -20,7 +20,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
     return (
       <Screen>
         <EmptyState
-          picture="alert-circle-outline"
+          image="alert-circle-outline"
           tone="error"
           title="Something went wrong"
           message="Shiftworth couldn’t show this screen. Everything you saved is still on this phone."

@@ -12,7 +12,7 @@ interface NoJobsStateProps {
 export function NoJobsState({ hasArchivedJobs, onAddJob }: NoJobsStateProps): ReactElement {
   return (
     <EmptyState
-      picture={<PaycheckIllustration icon="briefcase-outline" />}
+      image={<PaycheckIllustration icon="briefcase-outline" />}
       title={hasArchivedJobs ? 'No active jobs' : 'See your next paycheck'}
       message={
         hasArchivedJobs

@@ -70,7 +70,7 @@ export function ChoiceSheet<Value>({
         ))}
         {matchingOptions.length === 0 && (
           <EmptyState
-            picture="magnify"
+            image="magnify"
             title="No match"
             message="Check the spelling, or type fewer letters."
           />

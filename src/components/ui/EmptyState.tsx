@@ -8,7 +8,7 @@ import { GAP, type Tone } from '../../constants/theme';
 
 interface EmptyStateProps {
   /** An icon name or an illustration. */
-  picture: IconName | ReactElement;
+  image: IconName | ReactElement;
   tone?: Tone;
   title: string;
   message: string;
@@ -17,7 +17,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({
-  picture,
+  image,
   tone,
   title,
   message,
@@ -25,12 +25,8 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <View style={styles.picture}>
-        {typeof picture === 'string' ? (
-          <IconCircle icon={picture} tone={tone} size={72} />
-        ) : (
-          picture
-        )}
+      <View style={styles.image}>
+        {typeof image === 'string' ? <IconCircle icon={image} tone={tone} size={72} /> : image}
       </View>
       <AppText role="heading" variant="heading" weight="bold" align="center">
         {title}
@@ -45,6 +41,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 20 },
-  picture: { alignItems: 'center', marginBottom: 12 },
+  image: { alignItems: 'center', marginBottom: 12 },
   actions: { marginTop: 12, gap: GAP },
 });
